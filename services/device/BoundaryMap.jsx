@@ -1,0 +1,3 @@
+export function BoundaryMap() {
+	return null;
+}

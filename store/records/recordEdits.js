@@ -1,0 +1,54 @@
+import { pushEdits } from "../sync/push";
+import { addEdit, removeEdit, setEditRejected } from "./entries";
+import { changeEntries } from "./recordStorage";
+
+function mergeRecord(entry, changes, ownerId) {
+	const current = entry?.edit?.record ?? entry?.server;
+	const { syncStatus, syncedAt, updatedAt, ...record } = { ...current, ...changes };
+	return { deletedAt: null, ...record, ownerId };
+}
+
+/**
+ * Saves edits to records of an editable collection. Each item of `changeList` has an `id` and the
+ * keys to change: all of them for a new record. Resolves once the edits are in storage, rejects if
+ * that write fails, and pushes in the background.
+ */
+export function saveRecords(collectionName, changeList) {
+	return async (dispatch, getState, { uid, getNowMs }) => {
+		const times = { editedAt: getNowMs(), lastServerTime: getState().sync.lastServerTime };
+		await dispatch(
+			changeEntries(collectionName, (entries) =>
+				changeList.map((changes) => {
+					const entry = entries[changes.id];
+					return [changes.id, addEdit(entry, mergeRecord(entry, changes, uid), times)];
+				}),
+			),
+		);
+		dispatch(pushEdits());
+	};
+}
+
+/** Replaces records with tombstones, so that other phones learn of the deletion. */
+export function deleteRecords(collectionName, ids) {
+	return (dispatch, getState, { getNowMs }) =>
+		dispatch(
+			saveRecords(
+				collectionName,
+				ids.map((id) => ({ id, deletedAt: getNowMs() })),
+			),
+		);
+}
+
+export function retryRejectedEdit(collectionName, id) {
+	return async (dispatch) => {
+		await dispatch(
+			changeEntries(collectionName, (entries) => [[id, setEditRejected(entries[id], false)]]),
+		);
+		await dispatch(pushEdits());
+	};
+}
+
+/** Goes back to the server's copy, or removes a record that the server never had. */
+export function discardEdit(collectionName, id) {
+	return changeEntries(collectionName, (entries) => [[id, removeEdit(entries[id])]]);
+}

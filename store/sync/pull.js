@@ -1,0 +1,102 @@
+import { SECOND_MS } from "@levee/domain";
+import { COLLECTIONS } from "../records/collections";
+import { addServerCopy } from "../records/entries";
+import { pullFailed, pullSucceeded } from "../records/recordsSlice";
+import { CHECKPOINT_GROUP, changeEntries, loadCollection } from "../records/recordStorage";
+import { measureServerClock } from "./serverClock";
+import { selectIsOnline } from "./syncSlice";
+
+const PAGE_SIZE = 250;
+
+// Firestore assigns `syncedAt` before a write commits, so a write can become visible after one with
+// a later timestamp. The stored cursor stays this far behind the start of the pull.
+export const COMMIT_DELAY_LIMIT_MS = 10 * SECOND_MS;
+
+function createTimeCursor(instantMs) {
+	return { seconds: Math.floor(instantMs / SECOND_MS), nanoseconds: 0, id: null };
+}
+
+function getStartCursor(checkpoint, retentionMs, nowMs) {
+	if (checkpoint?.cursor) return checkpoint.cursor;
+	return retentionMs ? createTimeCursor(nowMs - retentionMs) : null;
+}
+
+/** Resolves to a cursor before which every write had committed at `startedAt`, or to null. */
+async function findCommittedCursor(dispatch, startedAt) {
+	try {
+		const { skewMs } = await dispatch(measureServerClock());
+		return createTimeCursor(startedAt + skewMs - COMMIT_DELAY_LIMIT_MS);
+	} catch {
+		// The records are still valid. The stored cursor does not advance, so they are pulled again.
+		return null;
+	}
+}
+
+function storePulledRecords(collectionName, records) {
+	return changeEntries(collectionName, (entries) =>
+		records.map((record) => [record.id, addServerCopy(entries[record.id], record)]),
+	);
+}
+
+function pullPages(collectionName) {
+	return async (dispatch, getState, { accountStorage, database, getNowMs, uid }) => {
+		const { ownerKey, retentionMs } = COLLECTIONS[collectionName];
+		const filters = ownerKey ? [[ownerKey, "==", uid]] : [];
+		const checkpoint = await accountStorage.readValue(CHECKPOINT_GROUP, collectionName);
+		const startedAt = getNowMs();
+		let cursor = getStartCursor(checkpoint, retentionMs, startedAt);
+		let storedCursor = checkpoint?.cursor ?? null;
+		let committedCursor;
+		let isLastPage = false;
+
+		while (!isLastPage) {
+			const page = await database.getChangedRecords({
+				collectionName,
+				filters,
+				cursor,
+				pageSize: PAGE_SIZE,
+			});
+			await dispatch(storePulledRecords(collectionName, page.records));
+			cursor = page.lastCursor;
+			isLastPage = page.records.length < PAGE_SIZE;
+			if (isLastPage) dispatch(pullSucceeded({ collectionName }));
+
+			if (cursor) committedCursor ??= await findCommittedCursor(dispatch, startedAt);
+			if (cursor && committedCursor) {
+				storedCursor = cursor.seconds < committedCursor.seconds ? cursor : committedCursor;
+			}
+			const hasPulled = isLastPage || Boolean(checkpoint?.hasPulled);
+			await accountStorage.writeValues(CHECKPOINT_GROUP, [
+				[collectionName, { cursor: storedCursor, hasPulled }],
+			]);
+		}
+	};
+}
+
+/**
+ * Downloads the records that changed since the last pull. Resolves to whether it finished; a
+ * failure is recorded in the store and leaves the stored copy in place.
+ */
+export function pullCollection(collectionName) {
+	return (dispatch, getState, { tasks }) =>
+		tasks.runCoalesced(`pull/${collectionName}`, async () => {
+			try {
+				await dispatch(loadCollection(collectionName));
+				if (!selectIsOnline(getState()) || tasks.isStopped()) return false;
+				await dispatch(pullPages(collectionName));
+				return true;
+			} catch (error) {
+				dispatch(pullFailed({ collectionName, errorCode: error.code ?? "unknown" }));
+				return false;
+			}
+		});
+}
+
+export function pullCollections(collectionNames) {
+	return async (dispatch) => {
+		const results = await Promise.all(
+			collectionNames.map((name) => dispatch(pullCollection(name))),
+		);
+		return results.every(Boolean);
+	};
+}
