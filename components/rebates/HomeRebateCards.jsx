@@ -1,0 +1,3 @@
+export function HomeRebateCards() {
+	return null;
+}

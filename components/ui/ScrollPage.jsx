@@ -1,0 +1,25 @@
+import { ScrollView } from "react-native";
+import { SourceBanner, SourcePlaceholder } from "./SourceStatus";
+import { usePageProps } from "./usePageProps";
+
+/**
+ * A scrolling page of cards. With a `source` it adds pull-to-refresh and the first-load, offline
+ * and failed states.
+ */
+export function ScrollPage({
+	source,
+	skeleton,
+	offlineMessage,
+	hasFloatingButton,
+	children,
+	...scrollProps
+}) {
+	const pageProps = usePageProps({ source, hasFloatingButton });
+	const hasContent = !source || source.hasCopy;
+	return (
+		<ScrollView {...pageProps} {...scrollProps}>
+			{source?.hasCopy ? <SourceBanner source={source} offlineMessage={offlineMessage} /> : null}
+			{hasContent ? children : <SourcePlaceholder source={source} skeleton={skeleton} />}
+		</ScrollView>
+	);
+}

@@ -1,0 +1,3 @@
+export function HomeWeatherCard() {
+	return null;
+}

@@ -1,0 +1,74 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { useSelector } from "react-redux";
+import { selectIsOnline } from "../store/sync/syncSlice";
+import { useRefresh } from "./useRefresh";
+import { useServices } from "./useServices";
+
+const PAGE_SIZE = 30;
+const EMPTY_RESULT = { query: null, records: [], nextCursor: null, errorCode: null };
+
+/**
+ * Reads a staff list from the server a page at a time, and stores nothing. `query` is
+ * `{ collectionName, filters, order }`, memoized by the caller. The result is a `source` for
+ * ListPage, plus `records` and `loadMore`.
+ */
+export function usePagedQuery(query) {
+	const { database } = useServices();
+	const isOnline = useSelector(selectIsOnline);
+	const isFocused = useIsFocused();
+	const [result, setResult] = useState(EMPTY_RESULT);
+	const [isLoadingMore, setIsLoadingMore] = useState(false);
+	const latestRequestRef = useRef(0);
+
+	const loadPage = useCallback(
+		async (cursor) => {
+			const requestNumber = ++latestRequestRef.current;
+			const updateResult = (update) =>
+				requestNumber === latestRequestRef.current && setResult(update);
+			try {
+				const page = await database.getPage({ ...query, cursor, pageSize: PAGE_SIZE });
+				updateResult((current) => ({
+					query,
+					records: cursor ? [...current.records, ...page.records] : page.records,
+					nextCursor: page.nextCursor,
+					errorCode: null,
+				}));
+			} catch (error) {
+				updateResult((current) => ({
+					...(current.query === query ? current : EMPTY_RESULT),
+					query,
+					errorCode: error.code,
+				}));
+			}
+		},
+		[database, query],
+	);
+
+	useEffect(() => {
+		if (isFocused && isOnline) loadPage(null);
+	}, [isFocused, isOnline, loadPage]);
+	const { isRefreshing, refresh } = useRefresh(() => loadPage(null));
+
+	const isCurrent = result.query === query;
+	const { records, nextCursor, errorCode } = isCurrent ? result : EMPTY_RESULT;
+
+	async function loadMore() {
+		if (!nextCursor || isLoadingMore) return;
+		setIsLoadingMore(true);
+		await loadPage(nextCursor);
+		setIsLoadingMore(false);
+	}
+
+	return {
+		records,
+		hasCopy: isCurrent && (records.length > 0 || !errorCode),
+		isLoading: !isCurrent && isOnline,
+		isOnline,
+		errorCode,
+		isRefreshing,
+		refresh,
+		isLoadingMore,
+		loadMore,
+	};
+}

@@ -1,0 +1,3 @@
+import { ScaffoldScreen } from "../../screens/ScaffoldScreen";
+
+export const homeRoutes = { tab: { Home: ScaffoldScreen } };

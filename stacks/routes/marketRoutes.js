@@ -1,0 +1,3 @@
+import { ScaffoldScreen } from "../../screens/ScaffoldScreen";
+
+export const marketRoutes = { tab: { Markets: ScaffoldScreen }, staff: {} };

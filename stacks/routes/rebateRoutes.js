@@ -1,0 +1,6 @@
+import { ScaffoldScreen } from "../../screens/ScaffoldScreen";
+
+export const rebateRoutes = {
+	root: { Rebates: ScaffoldScreen, ProgramDetail: ScaffoldScreen },
+	staff: {},
+};
