@@ -1,0 +1,3 @@
+export function PreviewBoundaryMap() {
+	return null;
+}
