@@ -1,0 +1,5 @@
+import { AccountLoading } from "../../components/account/AccountLoading";
+
+export function AccountSetupScreen() {
+	return <AccountLoading />;
+}
