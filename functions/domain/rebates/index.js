@@ -1,1 +1,3 @@
-export {};
+export * from "./claimRules.js";
+export * from "./rebateProgress.js";
+export * from "./rebateSchemas.js";

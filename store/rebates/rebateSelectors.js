@@ -1,0 +1,74 @@
+import {
+	calculateRebateProgress,
+	getRebateDate,
+	REBATE_DEADLINE_NOTICE_DAYS,
+	summarizeRebate,
+} from "@levee/domain";
+import { createSelector } from "@reduxjs/toolkit";
+import { compareNames } from "../../utils/collation";
+import { selectRecords } from "../records/recordsSelectors";
+
+/** The collections that a rebate summary reads. */
+export const REBATE_COLLECTIONS = ["rebatePrograms", "rebateClaims", "invoices"];
+
+const STATUS_ORDER = ["rejected", "running", "submitted", "approved", "ended", "upcoming"];
+
+/** Returns whether nothing is left to do or to wait for in the program of `summary`. */
+export function isPastRebate({ status, daysLeft }) {
+	return status === "paid" || (daysLeft < 0 && status !== "submitted" && status !== "approved");
+}
+
+function getSortRank(summary) {
+	if (summary.canSubmit) return -1;
+	return isPastRebate(summary) ? STATUS_ORDER.length : STATUS_ORDER.indexOf(summary.status);
+}
+
+function compareSummaries(first, second) {
+	return (
+		getSortRank(first) - getSortRank(second) ||
+		Math.abs(first.daysLeft) - Math.abs(second.daysLeft) ||
+		compareNames(first.program.name, second.program.name)
+	);
+}
+
+const selectProgressByProgram = createSelector(
+	[(state) => selectRecords(state, "rebatePrograms"), (state) => selectRecords(state, "invoices")],
+	(programs, invoices) =>
+		programs.map((program) => ({ program, progress: calculateRebateProgress(program, invoices) })),
+);
+
+/**
+ * `selectRebateSummaries(state, nowMs)` returns one summary per program, those ready to submit
+ * first: `{ program, progress, claim, status, daysLeft, isClaimOpen, canSubmit }`.
+ *
+ * `progress` is the result of calculateRebateProgress, `claim` is null without one, and
+ * summarizeRebate defines the rest. The array changes only with `REBATE_COLLECTIONS` or the date.
+ */
+export const selectRebateSummaries = createSelector(
+	[
+		selectProgressByProgram,
+		(state) => selectRecords(state, "rebateClaims"),
+		(state, nowMs) => getRebateDate(nowMs),
+	],
+	(entries, claims, rebateDate) => {
+		const claimsByProgramId = new Map(claims.map((claim) => [claim.programId, claim]));
+		return entries
+			.map(({ program, progress }) => {
+				const claim = claimsByProgramId.get(program.id) ?? null;
+				return summarizeRebate({ program, progress, claim }, rebateDate);
+			})
+			.sort(compareSummaries);
+	},
+);
+
+/** Returns null for an unknown `programId`. */
+export function selectRebateSummary(state, nowMs, programId) {
+	return (
+		selectRebateSummaries(state, nowMs).find(({ program }) => program.id === programId) ?? null
+	);
+}
+
+/** Returns the summaries whose deadline is 0 to 14 days away, those needing action first. */
+export const selectRebatesNearDeadline = createSelector([selectRebateSummaries], (summaries) =>
+	summaries.filter(({ daysLeft }) => daysLeft >= 0 && daysLeft <= REBATE_DEADLINE_NOTICE_DAYS),
+);
