@@ -1,1 +1,4 @@
-export {};
+export * from "./boundary.js";
+export * from "./fieldAcres.js";
+export * from "./schemas.js";
+export * from "./sortOrder.js";
