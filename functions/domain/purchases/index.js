@@ -1,1 +1,3 @@
-export {};
+export * from "./invoices.js";
+export * from "./invoiceSchemas.js";
+export * from "./productSchemas.js";
