@@ -7,6 +7,20 @@ export function isUnitProgram({ basis, rewardType }) {
 	return basis === "units" || rewardType === "perUnit";
 }
 
+/** Returns the terms that a claim copies, so that editing `program` does not change its meaning. */
+export function getRebateTerms({ basis, threshold, rewardType, rewardValue, unit }) {
+	return { basis, threshold, rewardType, rewardValue, unit };
+}
+
+/** Returns the `[key, operator, value]` filters for a grower's invoices in the dates of `program`. */
+export function listProgramInvoiceFilters(program, growerId) {
+	return [
+		["growerId", "==", growerId],
+		["issueDate", ">=", program.startDate],
+		["issueDate", "<=", program.endDate],
+	];
+}
+
 /** Sorts the lines for the products of `program` into those that count and those that do not. */
 function classifyLines(program, invoices) {
 	const productIds = new Set(program.productIds);

@@ -17,7 +17,7 @@ function createPositiveDecimalSchema({ max, maxDigits }) {
 	return v.pipe(
 		v.number("Enter a number."),
 		v.gtValue(0, "Enter more than 0."),
-		v.maxValue(max, `Enter ${max.toLocaleString("en-US")} or less.`),
+		v.maxValue(max, () => `Enter ${max.toLocaleString("en-US")} or less.`),
 		v.check(
 			(value) => !Number.isFinite(value) || new Big(value).round(maxDigits).eq(value),
 			`Use ${maxDigits} decimal places or fewer.`,
