@@ -10,7 +10,7 @@ const EMPTY_RESULT = { query: null, records: [], nextCursor: null, errorCode: nu
 
 /**
  * Reads a staff list from the server a page at a time, and stores nothing. `query` is
- * `{ collectionName, filters, order }`, memoized by the caller. The result is a `source` for
+ * `{ collectionName, filters, order, pageSize }`, memoized by the caller. The result is a `source` for
  * ListPage, plus `records` and `loadMore`.
  */
 export function usePagedQuery(query) {
@@ -27,7 +27,7 @@ export function usePagedQuery(query) {
 			const updateResult = (update) =>
 				requestNumber === latestRequestRef.current && setResult(update);
 			try {
-				const page = await database.getPage({ ...query, cursor, pageSize: PAGE_SIZE });
+				const page = await database.getPage({ pageSize: PAGE_SIZE, ...query, cursor });
 				updateResult((current) => ({
 					query,
 					records: cursor ? [...current.records, ...page.records] : page.records,
@@ -68,6 +68,7 @@ export function usePagedQuery(query) {
 		errorCode,
 		isRefreshing,
 		refresh,
+		hasMore: nextCursor !== null,
 		isLoadingMore,
 		loadMore,
 	};

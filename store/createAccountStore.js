@@ -14,7 +14,9 @@ const SLICE_GROUP = "slices";
 function createRootReducer(accountStorage) {
 	const storage = {
 		getItem: (key) => accountStorage.readValue(SLICE_GROUP, key),
-		setItem: (key, value) => accountStorage.writeValues(SLICE_GROUP, [[key, value]]),
+		// A failed write leaves the previous value in storage, and the next change writes it all again.
+		setItem: (key, value) =>
+			accountStorage.writeValues(SLICE_GROUP, [[key, value]]).catch(() => {}),
 		removeItem: (key) => accountStorage.removeValues(SLICE_GROUP, [key]),
 	};
 	// The account storage does the JSON encoding. A timeout would discard a slow read.

@@ -2,10 +2,11 @@ import { pushEdits } from "../sync/push";
 import { addEdit, removeEdit, setEditRejected } from "./entries";
 import { changeEntries } from "./recordStorage";
 
+// A save is later than a deletion that arrived while its form was open, so it restores the record.
 function mergeRecord(entry, changes, ownerId) {
 	const current = entry?.edit?.record ?? entry?.server;
 	const { syncStatus, syncedAt, updatedAt, ...record } = { ...current, ...changes };
-	return { deletedAt: null, ...record, ownerId };
+	return { ...record, ownerId, deletedAt: changes.deletedAt ?? null };
 }
 
 /**

@@ -1,10 +1,34 @@
+import * as v from "valibot";
 import { COLLECTIONS } from "./collections";
 import { isValidEntry } from "./entries";
 import { selectEntries } from "./recordsSelectors";
 import { collectionLoaded, entriesChanged } from "./recordsSlice";
 
-/** The storage group that holds `{ cursor, hasPulled }` for each collection. */
-export const CHECKPOINT_GROUP = "checkpoints";
+const CHECKPOINT_GROUP = "checkpoints";
+
+const cursorSchema = v.object({
+	seconds: v.number(),
+	nanoseconds: v.number(),
+	id: v.nullable(v.string()),
+});
+
+// A missing or corrupt checkpoint starts the pull over.
+const checkpointSchema = v.fallback(
+	v.object({ cursor: v.nullable(cursorSchema), hasPulled: v.boolean() }),
+	{ cursor: null, hasPulled: false },
+);
+
+/** Resolves to `{ cursor, hasPulled }`: how far the collection has been pulled. */
+export async function readCheckpoint(accountStorage, collectionName) {
+	return v.parse(
+		checkpointSchema,
+		await accountStorage.readValue(CHECKPOINT_GROUP, collectionName),
+	);
+}
+
+export function writeCheckpoint(accountStorage, collectionName, checkpoint) {
+	return accountStorage.writeValues(CHECKPOINT_GROUP, [[collectionName, checkpoint]]);
+}
 
 function findExpiredIds(pairs, retentionMs = Infinity) {
 	const getSyncedAt = ([, entry]) => entry.server?.syncedAt ?? 0;
@@ -15,7 +39,7 @@ function findExpiredIds(pairs, retentionMs = Infinity) {
 async function readCollection(accountStorage, collectionName) {
 	const [pairs, checkpoint] = await Promise.all([
 		accountStorage.readGroup(collectionName),
-		accountStorage.readValue(CHECKPOINT_GROUP, collectionName),
+		readCheckpoint(accountStorage, collectionName),
 	]);
 	const validPairs = pairs.filter(([id, entry]) => isValidEntry(entry, id));
 	const corruptIds = pairs.filter(([id, entry]) => !isValidEntry(entry, id)).map(([id]) => id);
@@ -31,7 +55,7 @@ async function readCollection(accountStorage, collectionName) {
 	} catch {
 		// The valid records must open even on a full disk. The next launch repeats the removal.
 	}
-	return { entries, hasPulled: corruptIds.length === 0 && Boolean(checkpoint?.hasPulled) };
+	return { entries, hasPulled: corruptIds.length === 0 && checkpoint.hasPulled };
 }
 
 /** Reads the stored copy of a collection into the store, once. */

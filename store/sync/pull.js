@@ -2,7 +2,12 @@ import { SECOND_MS } from "@levee/domain";
 import { COLLECTIONS } from "../records/collections";
 import { addServerCopy } from "../records/entries";
 import { pullFailed, pullSucceeded } from "../records/recordsSlice";
-import { CHECKPOINT_GROUP, changeEntries, loadCollection } from "../records/recordStorage";
+import {
+	changeEntries,
+	loadCollection,
+	readCheckpoint,
+	writeCheckpoint,
+} from "../records/recordStorage";
 import { measureServerClock } from "./serverClock";
 import { selectIsOnline } from "./syncSlice";
 
@@ -10,14 +15,14 @@ const PAGE_SIZE = 250;
 
 // Firestore assigns `syncedAt` before a write commits, so a write can become visible after one with
 // a later timestamp. The stored cursor stays this far behind the start of the pull.
-export const COMMIT_DELAY_LIMIT_MS = 10 * SECOND_MS;
+const COMMIT_DELAY_LIMIT_MS = 10 * SECOND_MS;
 
 function createTimeCursor(instantMs) {
 	return { seconds: Math.floor(instantMs / SECOND_MS), nanoseconds: 0, id: null };
 }
 
 function getStartCursor(checkpoint, retentionMs, nowMs) {
-	if (checkpoint?.cursor) return checkpoint.cursor;
+	if (checkpoint.cursor) return checkpoint.cursor;
 	return retentionMs ? createTimeCursor(nowMs - retentionMs) : null;
 }
 
@@ -42,10 +47,10 @@ function pullPages(collectionName) {
 	return async (dispatch, getState, { accountStorage, database, getNowMs, uid }) => {
 		const { ownerKey, retentionMs } = COLLECTIONS[collectionName];
 		const filters = ownerKey ? [[ownerKey, "==", uid]] : [];
-		const checkpoint = await accountStorage.readValue(CHECKPOINT_GROUP, collectionName);
+		const checkpoint = await readCheckpoint(accountStorage, collectionName);
 		const startedAt = getNowMs();
 		let cursor = getStartCursor(checkpoint, retentionMs, startedAt);
-		let storedCursor = checkpoint?.cursor ?? null;
+		let storedCursor = checkpoint.cursor;
 		let committedCursor;
 		let isLastPage = false;
 
@@ -65,10 +70,8 @@ function pullPages(collectionName) {
 			if (cursor && committedCursor) {
 				storedCursor = cursor.seconds < committedCursor.seconds ? cursor : committedCursor;
 			}
-			const hasPulled = isLastPage || Boolean(checkpoint?.hasPulled);
-			await accountStorage.writeValues(CHECKPOINT_GROUP, [
-				[collectionName, { cursor: storedCursor, hasPulled }],
-			]);
+			const hasPulled = isLastPage || checkpoint.hasPulled;
+			await writeCheckpoint(accountStorage, collectionName, { cursor: storedCursor, hasPulled });
 		}
 	};
 }

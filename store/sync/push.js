@@ -15,7 +15,7 @@ import { pushFailed, pushStarted, pushSucceeded, selectIsOnline } from "./syncSl
 
 const MAX_BATCH_RECORD_COUNT = 100;
 // Keeps a batch of large boundaries within the request timeout on a weak signal.
-const MAX_BATCH_JSON_LENGTH = 60_000;
+const MAX_BATCH_JSON_LENGTH = 100_000;
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 

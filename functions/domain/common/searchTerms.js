@@ -4,7 +4,7 @@ const MAX_TERM_LENGTH = 12;
 const MAX_TERM_COUNT = 200;
 const WORD_SEPARATORS = /[\s!-/:-@[-`{-~]+/;
 
-/** Splits `text` into the words that createGrowerSearchTerms indexes. */
+/** Splits `text` into the words that createSearchTerms indexes. */
 export function splitSearchWords(text) {
 	return normalizeSearchText(text)
 		.replaceAll("'", "")
@@ -19,11 +19,14 @@ function listPrefixes(word) {
 }
 
 /**
- * Returns a profile's `searchTerms`: every prefix of every word. Firestore has no text search, so
- * staff find a grower with an `array-contains` query on these.
+ * Returns every prefix of every word of `text`. Firestore has no text search, so staff find a
+ * document with an `array-contains` query on its `searchTerms`.
  */
+export function createSearchTerms(text) {
+	return [...new Set(splitSearchWords(text).flatMap(listPrefixes))].slice(0, MAX_TERM_COUNT);
+}
+
 export function createGrowerSearchTerms({ name, businessName, email, phone }) {
 	const phoneWords = [phone.slice(-10), phone.slice(-7), phone.slice(-4)];
-	const words = splitSearchWords([businessName, name, ...phoneWords, email ?? ""].join(" "));
-	return [...new Set(words.flatMap(listPrefixes))].slice(0, MAX_TERM_COUNT);
+	return createSearchTerms([businessName, name, ...phoneWords, email ?? ""].join(" "));
 }
