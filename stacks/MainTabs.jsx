@@ -24,7 +24,7 @@ export function MainTabs() {
 		<Tabs.Navigator
 			// A demotion removes the Staff tab, which must then not be the initial route.
 			initialRouteName={landingTab === "StaffTab" && !isStaff ? undefined : landingTab}
-			screenOptions={STACK_OPTIONS}
+			screenOptions={{ headerShown: false }}
 			tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
 		>
 			{tabs.map(({ title, iconName, screens }) => (

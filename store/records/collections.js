@@ -18,7 +18,7 @@ export const COLLECTIONS = {
 	products: {},
 	rebatePrograms: {},
 	futuresQuotes: { retentionMs: 60 * DAY_MS },
-	cashBids: {},
+	cashBids: { retentionMs: 60 * DAY_MS },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);

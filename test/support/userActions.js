@@ -9,7 +9,10 @@ import {
 // A name is a control's accessibility label or its text: an exact string, or a RegExp.
 
 async function pressElement(element) {
-	await act(async () => fireEvent.press(element));
+	// The handler's promise is not awaited: it may be waiting for the test to answer a dialog.
+	await act(async () => {
+		fireEvent.press(element);
+	});
 }
 
 /** Presses the topmost control with this role and name, once it appears. */
