@@ -1,1 +1,5 @@
-export {};
+export * from "./cashBids.js";
+export * from "./contracts.js";
+export { calculateBushelPrice } from "./prices.js";
+export * from "./quotes.js";
+export * from "./tradingCalendar.js";

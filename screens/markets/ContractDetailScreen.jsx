@@ -1,0 +1,57 @@
+import { getFrontMonth, getLastTradingDate } from "@levee/domain";
+import { useSelector } from "react-redux";
+import { CashBidsCard } from "../../components/markets/CashBidsCard";
+import { ContractPrices } from "../../components/markets/ContractPrices";
+import { formatContractMonth } from "../../components/markets/marketFormat";
+import { MarketsSkeleton } from "../../components/markets/MarketsSkeleton";
+import { PriceDisclaimer } from "../../components/markets/PriceDisclaimer";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Screen } from "../../components/ui/Screen";
+import { ScreenHeader } from "../../components/ui/ScreenHeader";
+import { ScrollPage } from "../../components/ui/ScrollPage";
+import { useCollections } from "../../hooks/useCollections";
+import { useNow } from "../../hooks/useNow";
+import { MARKET_COLLECTIONS, selectContract } from "../../store/markets/marketSelectors";
+import { formatCalendarDate } from "../../utils/dateFormat";
+
+function describeContract(contractMonth, frontMonth) {
+	if (contractMonth < frontMonth) return "Rough rice · trading has ended";
+	return contractMonth === frontMonth ? "Rough rice · front month" : "Rough rice futures";
+}
+
+export function ContractDetailScreen({ navigation, route }) {
+	const { contractMonth } = route.params;
+	const source = useCollections(MARKET_COLLECTIONS);
+	const contract = useSelector((state) => selectContract(state, contractMonth));
+	const nowMs = useNow();
+
+	return (
+		<Screen>
+			<ScreenHeader
+				title={formatContractMonth(contractMonth)}
+				subtitle={describeContract(contractMonth, getFrontMonth(nowMs))}
+			/>
+			<ScrollPage
+				source={source}
+				skeleton={<MarketsSkeleton />}
+				offlineMessage="Showing the last prices saved on this phone."
+			>
+				{contract ? (
+					<ContractPrices contract={contract} nowMs={nowMs} />
+				) : (
+					<EmptyState
+						icon="chart-line"
+						title="No price for this month"
+						message="It has not been quoted lately."
+						actionLabel="See other months"
+						onAction={() => navigation.goBack()}
+					/>
+				)}
+				<CashBidsCard nowMs={nowMs} />
+				<PriceDisclaimer>
+					Last trading day: {formatCalendarDate(getLastTradingDate(contractMonth))}.
+				</PriceDisclaimer>
+			</ScrollPage>
+		</Screen>
+	);
+}
