@@ -1,3 +1,3 @@
-import { ScaffoldScreen } from "../../screens/ScaffoldScreen";
+import { StaffScreen } from "../../screens/staff/StaffScreen";
 
-export const staffRoutes = { tab: { Staff: ScaffoldScreen } };
+export const staffRoutes = { tab: { Staff: StaffScreen } };

@@ -2,6 +2,7 @@ import {
 	calculateRebateProgress,
 	getRebateDate,
 	REBATE_DEADLINE_NOTICE_DAYS,
+	sumDecimals,
 	summarizeRebate,
 } from "@levee/domain";
 import { createSelector } from "@reduxjs/toolkit";
@@ -71,4 +72,38 @@ export function selectRebateSummary(state, nowMs, programId) {
 /** Returns the summaries whose deadline is 0 to 14 days away, those needing action first. */
 export const selectRebatesNearDeadline = createSelector([selectRebateSummaries], (summaries) =>
 	summaries.filter(({ daysLeft }) => daysLeft >= 0 && daysLeft <= REBATE_DEADLINE_NOTICE_DAYS),
+);
+
+function sumAmounts(summaries, isIncluded, getAmount) {
+	return sumDecimals(summaries.filter(isIncluded).map(getAmount));
+}
+
+/** Returns the dollars that are ready to claim, in review, and approved but not yet paid. */
+export const selectRebateTotals = createSelector([selectRebateSummaries], (summaries) => ({
+	claimable: sumAmounts(
+		summaries,
+		({ canSubmit }) => canSubmit,
+		({ progress }) => progress.estimatedAmount,
+	),
+	submitted: sumAmounts(
+		summaries,
+		({ status }) => status === "submitted",
+		({ claim }) => claim.amountEstimated,
+	),
+	approved: sumAmounts(
+		summaries,
+		({ status }) => status === "approved",
+		({ claim }) => claim.amountApproved,
+	),
+}));
+
+/** Returns every program, the latest claim deadline first. */
+export const selectPrograms = createSelector(
+	[(state) => selectRecords(state, "rebatePrograms")],
+	(programs) =>
+		[...programs].sort(
+			(first, second) =>
+				second.claimDeadline.localeCompare(first.claimDeadline) ||
+				compareNames(first.name, second.name),
+		),
 );

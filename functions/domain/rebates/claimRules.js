@@ -60,7 +60,7 @@ function getRebateStatus({ claim, phase, isThresholdMet }) {
 export function summarizeRebate({ program, progress, claim }, rebateDate) {
 	const { isThresholdMet } = progress;
 	const phase = getProgramPhase(program, rebateDate);
-	const isClaimOpen = phase !== "closed" && canChangeClaimStatus(claim, "submitted");
+	const isClaimOpen = phase !== "closed" && !isClaimFrozen(claim);
 	return {
 		program,
 		progress,
@@ -75,4 +75,14 @@ export function summarizeRebate({ program, progress, claim }, rebateDate) {
 /** Returns whether a decision must carry a note: a rejection, or an amount other than the estimate. */
 export function isDecisionNoteRequired(claim, { decision, amountApproved }) {
 	return decision === "rejected" || amountApproved !== claim.amountEstimated;
+}
+
+/** Returns whether `claim`, which may be absent, keeps the amount and invoices of its submission. */
+export function isClaimFrozen(claim) {
+	return !canChangeClaimStatus(claim, "submitted");
+}
+
+/** Returns the latest entry of the history of `claim` that has `status`, or undefined. */
+export function findClaimEvent(claim, status) {
+	return claim?.history.findLast((event) => event.status === status);
 }

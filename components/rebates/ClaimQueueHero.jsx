@@ -1,0 +1,70 @@
+import { sumDecimals } from "@levee/domain";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { spacing } from "../../constants/tokens";
+import { formatCount, formatMoney } from "../../utils/numberFormat";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { CardStatus } from "../ui/CardStatus";
+import { GradientFill } from "../ui/GradientFill";
+import { RowCard } from "../ui/RowCard";
+import { SkeletonBlock, SkeletonGroup } from "../ui/Skeleton";
+import { FigureHero } from "./FigureHero";
+
+/** The number and worth of the claims in `queue`, the submitted queue of useClaimQueue. */
+export function ClaimQueueHero({ queue }) {
+	const navigation = useNavigation();
+	const { records: claims, hasMore } = queue;
+
+	if (queue.isLoading) {
+		return (
+			<Card style={styles.skeleton}>
+				<GradientFill />
+				<SkeletonGroup>
+					<SkeletonBlock isOnDark width="35%" height={12} />
+					<SkeletonBlock isOnDark width="50%" height={34} />
+					<SkeletonBlock isOnDark width="60%" />
+					<SkeletonBlock isOnDark height={44} />
+				</SkeletonGroup>
+			</Card>
+		);
+	}
+	if (!queue.hasCopy) {
+		return (
+			<RowCard>
+				<CardStatus source={queue} subject="claims" />
+			</RowCard>
+		);
+	}
+	if (claims.length === 0) {
+		return (
+			<FigureHero
+				label="Rebate claims"
+				figure="All caught up"
+				title="No claims awaiting a decision"
+				caption="New claims appear here as growers submit them."
+			/>
+		);
+	}
+
+	const total = formatMoney(sumDecimals(claims.map((claim) => claim.amountEstimated)));
+	return (
+		<FigureHero
+			label="Rebate claims"
+			figure={hasMore ? `${claims.length}+ claims` : formatCount(claims.length, "claim")}
+			title="Awaiting a decision"
+			caption={hasMore ? `At least ${total} claimed` : `${total} claimed`}
+		>
+			<Button
+				isCompact
+				label="Review claims"
+				variant="accent"
+				onPress={() => navigation.navigate("StaffClaims")}
+			/>
+		</FigureHero>
+	);
+}
+
+const styles = StyleSheet.create({
+	skeleton: { overflow: "hidden", borderWidth: 0, paddingVertical: spacing.xl },
+});

@@ -1,0 +1,39 @@
+import { createRebateProgramSchema, isUnitProgram, rebateProgramEntries } from "@levee/domain";
+import * as v from "valibot";
+import { createDecimalInputSchema } from "../../utils/inputSchemas";
+import { formatNumber } from "../../utils/numberFormat";
+
+export const programFormSchema = v.pipe(
+	// The unit input is hidden when the terms need none, so its text must not fail validation.
+	v.unknown(),
+	v.transform((values) => (isUnitProgram(values) ? values : { ...values, unit: "" })),
+	createRebateProgramSchema({
+		threshold: createDecimalInputSchema(rebateProgramEntries.threshold),
+		rewardValue: createDecimalInputSchema(rebateProgramEntries.rewardValue),
+	}),
+);
+
+/** Returns the form's values for `program`, or for a new program when it is null. */
+export function getProgramFormValues(program, today) {
+	if (!program) {
+		return {
+			name: "",
+			productIds: [],
+			basis: "spend",
+			threshold: "",
+			rewardType: "percent",
+			rewardValue: "",
+			unit: "",
+			startDate: today,
+			endDate: null,
+			claimDeadline: null,
+		};
+	}
+	const { id, syncedAt, ...values } = program;
+	return {
+		...values,
+		threshold: formatNumber(program.threshold, 2, 0),
+		rewardValue: formatNumber(program.rewardValue, 4, 0),
+		unit: program.unit ?? "",
+	};
+}

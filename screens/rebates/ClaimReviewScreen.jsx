@@ -1,0 +1,50 @@
+import { calculateRebateProgress } from "@levee/domain";
+import { DecisionButtons, MarkPaidButton } from "../../components/rebates/ClaimReviewActions";
+import { ClaimReviewHeader } from "../../components/rebates/ClaimReviewHeader";
+import { EvidencePage } from "../../components/rebates/EvidencePage";
+import { useClaimEvidence } from "../../components/rebates/useClaimEvidence";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Screen } from "../../components/ui/Screen";
+import { ScreenHeader } from "../../components/ui/ScreenHeader";
+
+export function ClaimReviewScreen({ navigation, route }) {
+	const source = useClaimEvidence(route.params.claimId);
+	const { evidence } = source;
+	const { claim, program, invoices } = evidence ?? {};
+	const progress = evidence && calculateRebateProgress(program, invoices);
+
+	function renderFooter() {
+		if (claim?.status === "submitted") {
+			return <DecisionButtons claim={claim} canApprove={progress.isThresholdMet} />;
+		}
+		if (claim?.status === "approved")
+			return <MarkPaidButton claim={claim} onPaid={source.reload} />;
+		return null;
+	}
+
+	const notFound = (
+		<EmptyState
+			icon="tag-off-outline"
+			title="Claim not found"
+			message="The grower has deleted their account, and this claim with it."
+			actionLabel="Go back"
+			onAction={() => navigation.goBack()}
+		/>
+	);
+
+	return (
+		<Screen footer={renderFooter()}>
+			<ScreenHeader title="Claim" subtitle={claim?.businessName} />
+			<EvidencePage
+				source={source}
+				offlineMessage="This may be out of date. Decisions need a connection."
+				program={program}
+				invoices={invoices}
+				claim={claim}
+				invoiceRoute="StaffInvoiceDetail"
+				header={evidence ? <ClaimReviewHeader evidence={evidence} progress={progress} /> : null}
+				empty={evidence ? null : notFound}
+			/>
+		</Screen>
+	);
+}
