@@ -1,0 +1,62 @@
+import { BUSINESS_TIME_ZONE, getCalendarDate } from "@levee/domain";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import { spacing } from "../../constants/tokens";
+import { useCollections } from "../../hooks/useCollections";
+import { useNow } from "../../hooks/useNow";
+import { selectLinkedPrograms } from "../../store/products/productSelectors";
+import { formatShortDate } from "../../utils/dateFormat";
+import { CardHeader } from "../ui/CardHeader";
+import { CardStatus } from "../ui/CardStatus";
+import { IconTile } from "../ui/IconTile";
+import { ListRow } from "../ui/ListRow";
+import { RowCard } from "../ui/RowCard";
+import { SkeletonGroup, SkeletonRow } from "../ui/Skeleton";
+
+/** The rebate programs that count purchases of `productId`. */
+export function LinkedProgramsCard({ productId }) {
+	const navigation = useNavigation();
+	const source = useCollections(["rebatePrograms"]);
+	const programs = useSelector((state) => selectLinkedPrograms(state, productId));
+	const today = getCalendarDate(useNow(), BUSINESS_TIME_ZONE);
+
+	const header = (
+		<>
+			<CardHeader title="Rebate programs" />
+			<CardStatus source={source} subject="rebates" />
+		</>
+	);
+	return (
+		<RowCard header={header}>
+			{source.isLoading ? (
+				<SkeletonGroup style={styles.skeleton}>
+					<SkeletonRow />
+				</SkeletonGroup>
+			) : null}
+			{source.hasCopy && programs.length === 0 ? (
+				<ListRow
+					leading={<IconTile icon="tag-off-outline" tone="unknown" />}
+					title="None right now"
+					subtitle="No program counts this product."
+				/>
+			) : null}
+			{programs.map(({ id, name, claimDeadline }) => {
+				const isOpen = today <= claimDeadline;
+				return (
+					<ListRow
+						key={id}
+						leading={<IconTile icon="tag-outline" tone={isOpen ? "caution" : "unknown"} />}
+						title={name}
+						subtitle={`${isOpen ? "Claim by" : "Closed"} ${formatShortDate(claimDeadline, today)}`}
+						onPress={() => navigation.navigate("ProgramDetail", { programId: id })}
+					/>
+				);
+			})}
+		</RowCard>
+	);
+}
+
+const styles = StyleSheet.create({
+	skeleton: { paddingVertical: spacing.md },
+});
