@@ -48,6 +48,8 @@ function createRootReducer(accountStorage) {
 export async function createAccountStore(services, uid) {
 	const accountStorage = createAccountStorage(services.storage, uid);
 	const tasks = createTaskRunner();
+	// A shared invoice PDF must not outlast the launch or the sign-in that created it.
+	services.pdf.removeSharedFiles();
 	let persistor;
 	const extraArgument = {
 		...services,
@@ -80,6 +82,7 @@ export async function createAccountStore(services, uid) {
 	/** Stops all background work. With `shouldErase`, also removes the account from the phone. */
 	async function close({ shouldErase = false } = {}) {
 		tasks.stop();
+		services.pdf.removeSharedFiles();
 		persistor.pause();
 		await persistor.flush();
 		if (shouldErase) await accountStorage.erase();

@@ -4,8 +4,8 @@ import { MARK_SHAPES } from "../../constants/mark";
 export function LeveeMark({ size }) {
 	return (
 		<Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-			{MARK_SHAPES.map((shape) => (
-				<Path key={shape.d} {...shape} />
+			{MARK_SHAPES.map((shape, index) => (
+				<Path key={index} {...shape} />
 			))}
 		</Svg>
 	);

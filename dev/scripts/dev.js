@@ -1,8 +1,10 @@
+import { utimesSync, watch } from "node:fs";
 import { networkInterfaces } from "node:os";
+import path from "node:path";
 import { parseArgs } from "node:util";
 import { DEV_SUITE, LOOPBACK_HOST } from "../emulators/suites.js";
 import { getSeedLogin, SEED_ACCOUNTS } from "../seed/accounts.js";
-import { runCommand, runScript } from "./processes.js";
+import { ROOT_DIRECTORY, runCommand, runScript } from "./processes.js";
 import { PREVIEW_URL, startDevServers } from "./servers.js";
 
 const PHONE_PORT = 8081;
@@ -14,6 +16,14 @@ function findLanAddress() {
 	const lanAddress = addresses.find(({ family, internal }) => family === "IPv4" && !internal);
 	if (!lanAddress) throw new Error("--lan needs a network interface with an IPv4 address.");
 	return lanAddress.address;
+}
+
+// The emulator watches only the directory of its entry, so a change in functions/ touches that.
+function watchFunctions() {
+	const entryPath = path.join(ROOT_DIRECTORY, "dev/functions/index.js");
+	watch(path.join(ROOT_DIRECTORY, "functions"), { recursive: true }, () =>
+		utimesSync(entryPath, new Date(), new Date()),
+	);
 }
 
 function printSummary(host) {
@@ -35,6 +45,7 @@ await runScript(async () => {
 		host: isLan ? "0.0.0.0" : LOOPBACK_HOST,
 		onLine: (line) => MESSAGE_PATTERN.test(line) && console.log(line),
 	});
+	watchFunctions();
 	printSummary(phoneHost);
 	return runCommand(
 		"npx",
