@@ -7,6 +7,7 @@ import {
 	useRef,
 	useState,
 } from "react";
+import { eraseDeletedAccounts } from "../services/account/deletedAccounts";
 import { readActiveUid, writeActiveUid } from "../services/storage/activeAccount";
 import { createAccountStore } from "../store/createAccountStore";
 
@@ -33,6 +34,8 @@ export function useSessionState(services) {
 				.then(async () => {
 					if (uid && uid === accountRef.current?.uid) return;
 					await accountRef.current?.close(closeOptions);
+					// A failure of the system's scheduler must not prevent the sign-out.
+					if (!uid) services.notifications.clearReminders().catch(() => {});
 					accountRef.current = uid ? await createAccountStore(services, uid) : null;
 					setState({ account: accountRef.current, error: null });
 					// A full disk must not lock the grower out: the next launch then waits for Firebase.
@@ -64,6 +67,15 @@ export function useSessionState(services) {
 			});
 		};
 	}, [services, switchAccount]);
+
+	const isSignedOut = state.account === null;
+	useEffect(() => {
+		if (!isSignedOut) return undefined;
+		return services.network.observeOnline((isOnline) => {
+			// After a failure, the next connection or launch repeats the check.
+			if (isOnline) eraseDeletedAccounts(services).catch(() => {});
+		});
+	}, [isSignedOut, services]);
 
 	const session = useMemo(
 		() => ({

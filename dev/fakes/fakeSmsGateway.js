@@ -1,3 +1,9 @@
+/** Logs each text in place of sending it. `npm run dev` prints these lines. */
 export function createFakeSmsGateway() {
-	return {};
+	return {
+		async sendText({ to, body }) {
+			console.log(`Fake SMS to ${to}: ${body}`);
+			return "accepted";
+		},
+	};
 }

@@ -1,1 +1,2 @@
-export {};
+export * from "./phoneNumbers.js";
+export * from "./schemas.js";

@@ -1,0 +1,52 @@
+import { formatPhoneNumber, phoneCodeSchema } from "@levee/domain";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { useServices } from "../../hooks/useServices";
+import { ErrorBanner } from "../ui/ErrorBanner";
+import { FormCard } from "../ui/FormCard";
+import { findCodeError } from "./accountMessages";
+import { AuthPage } from "./AuthPage";
+import { CodeField } from "./CodeField";
+import { ResendButton } from "./ResendButton";
+import { SubmitButton } from "./SubmitButton";
+import { useAccountForm } from "./useAccountForm";
+
+/** Takes the code sent to `phone`. `resend` is `{ run, isRunning, errorMessage }`. */
+export function PhoneCodeStep({ phone, resendAt, resend, onVerified, onBack }) {
+	const { addBackListener, callFunction } = useServices();
+	const verificationRef = useRef(null);
+	const goBack = useEffectEvent(onBack);
+
+	useEffect(() => {
+		const subscription = addBackListener(() => {
+			goBack();
+			return true;
+		});
+		return () => subscription.remove();
+	}, [addBackListener]);
+
+	const form = useAccountForm({
+		schema: phoneCodeSchema,
+		defaultValues: { phone, code: "" },
+		findInputError: findCodeError,
+		async onSubmit(values) {
+			// A code works once, so a retry of the step after it reuses the result.
+			verificationRef.current ??= await callFunction("verifyPhoneCode", values);
+			await onVerified({ phone, ...verificationRef.current });
+		},
+	});
+
+	return (
+		<AuthPage
+			title="Enter your code"
+			subtitle={`We texted it to ${formatPhoneNumber(phone)}. It works for 10 minutes.`}
+			onBack={onBack}
+			footer={<SubmitButton form={form} label="Verify" variant="accent" />}
+		>
+			<FormCard>
+				<CodeField form={form} />
+				<ErrorBanner message={resend.errorMessage} />
+				<ResendButton resendAt={resendAt} isBusy={resend.isRunning} onPress={resend.run} />
+			</FormCard>
+		</AuthPage>
+	);
+}

@@ -1,0 +1,40 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useForm } from "react-hook-form";
+import { useAction } from "../../hooks/useAction";
+import { playErrorHaptic } from "../../utils/haptics";
+import { ACCOUNT_MESSAGES } from "./accountMessages";
+
+/**
+ * A form that passes the output of `schema` to `onSubmit`. A failure for which
+ * `findInputError(error)` returns `{ name, message }` shows beside that input, and any other becomes
+ * `errorMessage`.
+ */
+export function useAccountForm({ schema, defaultValues, onSubmit, findInputError }) {
+	const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
+		defaultValues,
+		resolver: valibotResolver(schema, { abortPipeEarly: true }),
+		mode: "onTouched",
+	});
+
+	const { run, isRunning, errorMessage } = useAction(async (values) => {
+		try {
+			await onSubmit(values);
+		} catch (error) {
+			const inputError = findInputError?.(error);
+			if (!inputError) throw error;
+			playErrorHaptic();
+			setError(inputError.name, { message: inputError.message });
+		}
+	}, ACCOUNT_MESSAGES);
+
+	return {
+		control,
+		getValues,
+		setFocus,
+		isDirty: formState.isDirty,
+		inputErrors: formState.errors,
+		submit: () => handleSubmit((values) => run(values))(),
+		isRunning,
+		errorMessage,
+	};
+}

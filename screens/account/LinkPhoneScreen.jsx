@@ -1,0 +1,39 @@
+import { emailCredentialsSchema, formatPhoneNumber } from "@levee/domain";
+import { findCredentialError } from "../../components/account/accountMessages";
+import { AuthPage } from "../../components/account/AuthPage";
+import { CredentialsCard } from "../../components/account/CredentialsCard";
+import { SubmitButton } from "../../components/account/SubmitButton";
+import { useAccountForm } from "../../components/account/useAccountForm";
+import { useToast } from "../../components/ui/ToastProvider";
+import { useServices } from "../../hooks/useServices";
+import { useSession } from "../../hooks/useSession";
+import { addVerifiedPhone } from "../../services/account/signUp";
+
+/** Signs in by e-mail, and adds the proved number of `route.params` to that account. */
+export function LinkPhoneScreen({ navigation, route }) {
+	const services = useServices();
+	const { openAccount } = useSession();
+	const showToast = useToast();
+	const form = useAccountForm({
+		schema: emailCredentialsSchema,
+		defaultValues: { email: "", password: "" },
+		findInputError: findCredentialError,
+		async onSubmit({ email, password }) {
+			const uid = await services.auth.signInWithEmail(email, password);
+			await addVerifiedPhone(services, route.params);
+			await openAccount(uid);
+			showToast("Phone number added");
+		},
+	});
+
+	return (
+		<AuthPage
+			title="Add your number"
+			subtitle={`Sign in once with your password. From then on, a code texted to ${formatPhoneNumber(route.params.phone)} opens the same account.`}
+			onBack={() => navigation.goBack()}
+			footer={<SubmitButton form={form} label="Sign in and add number" variant="accent" />}
+		>
+			<CredentialsCard form={form} />
+		</AuthPage>
+	);
+}

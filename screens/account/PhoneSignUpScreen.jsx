@@ -1,0 +1,50 @@
+import { contactDetailsSchema, formatPhoneNumber } from "@levee/domain";
+import { NameFields } from "../../components/account/AccountFields";
+import { AuthPage } from "../../components/account/AuthPage";
+import { SubmitButton } from "../../components/account/SubmitButton";
+import { useAccountForm } from "../../components/account/useAccountForm";
+import { Button } from "../../components/ui/Button";
+import { FormCard } from "../../components/ui/FormCard";
+import { TextButton } from "../../components/ui/TextButton";
+import { colors } from "../../constants/tokens";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useServices } from "../../hooks/useServices";
+import { useSession } from "../../hooks/useSession";
+import { signUpWithPhone } from "../../services/account/signUp";
+
+/** Follows a correct code for a number that no account has verified. */
+export function PhoneSignUpScreen({ navigation, route }) {
+	const { phone, phoneProof } = route.params;
+	const services = useServices();
+	const { openAccount } = useSession();
+	const form = useAccountForm({
+		schema: contactDetailsSchema,
+		defaultValues: { name: "", businessName: "", phone },
+		onSubmit: async (contactDetails) =>
+			openAccount(await signUpWithPhone(services, phoneProof, contactDetails)),
+	});
+	useDiscardGuard(form.isDirty);
+
+	return (
+		<AuthPage
+			title="Create your account"
+			subtitle={`${formatPhoneNumber(phone)} is verified, and does not sign in to an account yet.`}
+			onBack={() => navigation.goBack()}
+			footer={<SubmitButton form={form} label="Create account" variant="accent" />}
+		>
+			<FormCard>
+				<NameFields form={form} />
+			</FormCard>
+			<Button
+				label="I already have an account"
+				variant="onDark"
+				onPress={() => navigation.navigate("LinkPhone", route.params)}
+			/>
+			<TextButton
+				label="What Levee keeps about you"
+				color={colors.onDark}
+				onPress={() => navigation.navigate("Privacy")}
+			/>
+		</AuthPage>
+	);
+}
