@@ -4,7 +4,8 @@ import { wrapLongitude } from "@levee/domain";
 // points that covers `latSpan` degrees from top to bottom. A position is `{ x, y }` in it. The
 // projection is equirectangular, which is accurate at the scale of a farm.
 
-function getLongitudeScale(lat) {
+/** Returns the length of a degree of longitude at `lat`, in degrees of latitude. */
+export function getLongitudeScale(lat) {
 	return Math.cos((lat * Math.PI) / 180);
 }
 
@@ -25,7 +26,8 @@ export function unprojectPosition({ x, y }, { center, latSpan, width, height }) 
 }
 
 function findRange(values) {
-	const [min, max] = [Math.min(...values), Math.max(...values)];
+	const min = values.reduce((lowest, value) => Math.min(lowest, value));
+	const max = values.reduce((highest, value) => Math.max(highest, value));
 	return { middle: (min + max) / 2, span: max - min };
 }
 

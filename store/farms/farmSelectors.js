@@ -30,3 +30,25 @@ export const selectFarmGroups = createSelector(
 export const selectActiveFields = createSelector([selectFarmGroups], (groups) =>
 	groups.flatMap((group) => group.fields),
 );
+
+/** Returns `{ farm, fields }`, or null for an unknown or deleted farm. */
+export function selectFarmGroup(state, farmId) {
+	return selectFarmGroups(state).find((group) => group.farm.id === farmId) ?? null;
+}
+
+/**
+ * Returns the fields that are not active, by name. That includes a field that was added on one phone
+ * while its farm was deleted on another.
+ */
+export const selectArchivedFields = createSelector(
+	[selectFarms, selectSortedFields],
+	(farms, fields) => {
+		const farmIds = new Set(farms.map((farm) => farm.id));
+		return fields.filter((field) => field.archived || !farmIds.has(field.farmId));
+	},
+);
+
+export const selectArchivedFieldsOfFarm = createSelector(
+	[selectArchivedFields, (state, farmId) => farmId],
+	(fields, farmId) => fields.filter((field) => field.farmId === farmId),
+);

@@ -1,5 +1,6 @@
 import { configure } from "@testing-library/react-native";
 import { format } from "node:util";
+import "./mapSetup";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
 	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

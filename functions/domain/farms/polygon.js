@@ -7,31 +7,37 @@ function calculateCrossProduct(origin, first, second) {
 	);
 }
 
-function doRangesOverlap([firstStart, firstEnd], [secondStart, secondEnd], axis) {
-	return (
-		Math.max(firstStart[axis], firstEnd[axis]) >= Math.min(secondStart[axis], secondEnd[axis]) &&
-		Math.max(secondStart[axis], secondEnd[axis]) >= Math.min(firstStart[axis], firstEnd[axis])
-	);
+function createEdge(start, end) {
+	return {
+		start,
+		end,
+		minX: Math.min(start.x, end.x),
+		maxX: Math.max(start.x, end.x),
+		minY: Math.min(start.y, end.y),
+		maxY: Math.max(start.y, end.y),
+	};
 }
 
-function doesEdgeReachLine([start, end], [lineStart, lineEnd]) {
-	const startSide = Math.sign(calculateCrossProduct(lineStart, lineEnd, start));
-	const endSide = Math.sign(calculateCrossProduct(lineStart, lineEnd, end));
+function doesEdgeReachLine(edge, line) {
+	const startSide = Math.sign(calculateCrossProduct(line.start, line.end, edge.start));
+	const endSide = Math.sign(calculateCrossProduct(line.start, line.end, edge.end));
 	return startSide * endSide <= 0;
 }
 
 function doEdgesIntersect(first, second) {
-	return (
-		doRangesOverlap(first, second, "x") &&
-		doRangesOverlap(first, second, "y") &&
-		doesEdgeReachLine(first, second) &&
-		doesEdgeReachLine(second, first)
-	);
+	const doBoundsOverlap =
+		first.maxX >= second.minX &&
+		second.maxX >= first.minX &&
+		first.maxY >= second.minY &&
+		second.maxY >= first.minY;
+	return doBoundsOverlap && doesEdgeReachLine(first, second) && doesEdgeReachLine(second, first);
 }
 
 /** Returns the indexes of the edges that cross or touch an edge not adjacent to them. */
 export function findIntersectingEdges(vertices) {
-	const edges = vertices.map((vertex, index) => [vertex, vertices[(index + 1) % vertices.length]]);
+	const edges = vertices.map((vertex, index) =>
+		createEdge(vertex, vertices[(index + 1) % vertices.length]),
+	);
 	const indexes = new Set();
 	for (let first = 0; first < edges.length; first += 1) {
 		// The last edge is adjacent to the first.
