@@ -1,3 +1,4 @@
-import { ScaffoldScreen } from "../../screens/ScaffoldScreen";
+import { AllFieldsScreen } from "../../screens/weather/AllFieldsScreen";
+import { WeatherScreen } from "../../screens/weather/WeatherScreen";
 
-export const weatherRoutes = { tab: { Weather: ScaffoldScreen } };
+export const weatherRoutes = { tab: { Weather: WeatherScreen, AllFields: AllFieldsScreen } };

@@ -1,3 +1,192 @@
+import {
+	FORECAST_REUSE_MS,
+	getWeatherCellKey,
+	HOUR_MS,
+	isSameWeatherPoint,
+	MINUTE_MS,
+	roundToWeatherCell,
+} from "@levee/domain";
+import { selectActiveFields } from "../farms/farmSelectors";
+import { selectRecord } from "../records/recordsSelectors";
+import { pullCollection } from "../sync/pull";
+import { pushEdits } from "../sync/push";
+import { selectIsOnline } from "../sync/syncSlice";
+import {
+	discardObsoleteForecasts,
+	isForOtherLocation,
+	loadForecast,
+	storeResults,
+} from "./forecastStorage";
+import {
+	findIndexRecord,
+	hasLocation,
+	selectForecast,
+	selectForecastError,
+	selectSelectedField,
+} from "./weatherSelectors";
+import {
+	refreshAllEnded,
+	refreshAllStarted,
+	requestEnded,
+	requestFailed,
+	requestStarted,
+} from "./weatherSlice";
+
+const REFRESH_ALL_INTERVAL_MS = HOUR_MS;
+// Half of the server's limit, so that a response of 250 kB at most can cross a weak signal in time.
+const BATCH_FIELD_COUNT = 25;
+const BATCH_TIMEOUT_MS = MINUTE_MS;
+
+function serializeError({ code = "unknown", reason = null }) {
+	return { code, reason };
+}
+
+/** The server reads a field's coordinates from its own copy, so a pending field goes first. */
+function pushPendingFields(fields) {
+	return async (dispatch) => {
+		if (fields.some((field) => field.syncStatus === "pending")) await dispatch(pushEdits());
+	};
+}
+
+/** Reads the one forecast that the first screen shows. The others load when they are shown. */
 export function loadSelectedForecast() {
-	return async () => {};
+	return async (dispatch, getState) => {
+		const field = selectSelectedField(getState());
+		if (field) await dispatch(loadForecast(field.id));
+	};
+}
+
+function requestForecast(field, { isForced, shouldPrompt }) {
+	return async (dispatch, getState, { callFunction, getNowMs, location }) => {
+		const position = hasLocation(field)
+			? null
+			: roundToWeatherCell(await location.getPosition({ shouldPrompt }));
+
+		const forecast = selectForecast(getState(), field);
+		const isReusable =
+			forecast &&
+			!selectForecastError(getState(), field.id) &&
+			isSameWeatherPoint(forecast.location, position ?? field) &&
+			getNowMs() - forecast.fetchedAt < FORECAST_REUSE_MS;
+		if (isReusable && !isForced) return;
+
+		await dispatch(pushPendingFields([field]));
+		const input = { fieldId: field.id, position, isForced, shouldPack: true };
+		const result = await callFunction("getFieldWeather", input);
+		// Another phone may have moved the field.
+		if (isForOtherLocation(getState(), result)) await dispatch(pullCollection("fields"));
+		await dispatch(storeResults([result]));
+	};
+}
+
+/**
+ * Loads one field's stored forecast, and requests a new one when that is due or `isForced`. Only
+ * with `shouldPrompt` can a field without a location ask for the location permission. It never
+ * rejects: a failure is recorded in the store.
+ */
+export function refreshForecast(fieldId, { isForced = false, shouldPrompt = false } = {}) {
+	return async (dispatch, getState, { tasks }) => {
+		await dispatch(loadForecast(fieldId));
+		const field = selectRecord(getState(), "fields", fieldId);
+		if (!field || !selectIsOnline(getState()) || tasks.isStopped()) return;
+
+		const requestKey = `forecast/${fieldId}/${field.lat},${field.lon}`;
+		const isPending = getState().weather.pendingKeys[fieldId] === requestKey;
+		// An empty task ends when the request in flight does.
+		if (isPending && !isForced) return tasks.runExclusive(requestKey, () => {});
+
+		dispatch(requestStarted({ fieldId, requestKey }));
+		try {
+			await tasks.runExclusive(requestKey, () =>
+				dispatch(requestForecast(field, { isForced, shouldPrompt })),
+			);
+		} catch (error) {
+			dispatch(requestFailed({ fieldId, error: serializeError(error) }));
+		}
+		dispatch(requestEnded({ fieldId, requestKey }));
+	};
+}
+
+function findDueFields(state, { isForced, nowMs }) {
+	const isDue = (field) => {
+		const record = findIndexRecord(state.weather.entryIndex, field);
+		// The absolute value covers a phone clock that was set back.
+		return !record || Math.abs(nowMs - record.receivedAt) >= REFRESH_ALL_INTERVAL_MS;
+	};
+	return selectActiveFields(state).filter(
+		(field) => hasLocation(field) && (isForced || isDue(field)),
+	);
+}
+
+/** Keeps the fields of one cell together, since they share an upstream request only in one call. */
+function splitIntoBatches(fields) {
+	const fieldIds = fields
+		.map((field) => ({ id: field.id, cellKey: getWeatherCellKey(field) }))
+		.sort((first, second) => first.cellKey.localeCompare(second.cellKey))
+		.map(({ id }) => id);
+	return Array.from({ length: Math.ceil(fieldIds.length / BATCH_FIELD_COUNT) }, (unused, index) =>
+		fieldIds.slice(index * BATCH_FIELD_COUNT, (index + 1) * BATCH_FIELD_COUNT),
+	);
+}
+
+function requestBatch(fieldIds, isForced) {
+	return async (dispatch, getState, { callFunction }) => {
+		const { results, packedForecasts } = await callFunction(
+			"getWeatherForFields",
+			{ fieldIds, isForced },
+			{ timeoutMs: BATCH_TIMEOUT_MS },
+		);
+		await dispatch(
+			storeResults(
+				results.map(({ forecastIndex, ...result }) => ({
+					...result,
+					packedForecast: packedForecasts[forecastIndex] ?? null,
+				})),
+			),
+		);
+	};
+}
+
+function requestDueForecasts(dueFields, isForced) {
+	return async (dispatch, getState, { tasks }) => {
+		const selectedField = selectSelectedField(getState());
+		const otherFields = dueFields.filter((field) => field !== selectedField);
+		if (otherFields.length < dueFields.length) {
+			await dispatch(refreshForecast(selectedField.id, { isForced }));
+		}
+		await dispatch(pushPendingFields(otherFields));
+		for (const fieldIds of splitIntoBatches(otherFields)) {
+			if (!selectIsOnline(getState()) || tasks.isStopped()) return;
+			await dispatch(requestBatch(fieldIds, isForced));
+		}
+	};
+}
+
+/**
+ * Refreshes each active field that has a location, the selected one first, and each at most hourly
+ * unless `isForced`. It never rejects: a failure is recorded in the store.
+ */
+export function refreshAllForecasts({ isForced = false } = {}) {
+	return (dispatch, getState, { getNowMs, tasks }) =>
+		tasks.runCoalesced(`forecasts/isForced=${isForced}`, async () => {
+			await dispatch(discardObsoleteForecasts());
+			const dueFields = findDueFields(getState(), { isForced, nowMs: getNowMs() });
+			if (dueFields.length === 0 || !selectIsOnline(getState())) return;
+
+			dispatch(refreshAllStarted());
+			try {
+				await dispatch(requestDueForecasts(dueFields, isForced));
+				dispatch(refreshAllEnded(null));
+			} catch (error) {
+				dispatch(refreshAllEnded(serializeError(error)));
+			}
+		});
+}
+
+/** Pull-to-refresh for the selected field. It never rejects and never prompts. */
+export function refreshSelectedForecast() {
+	return async (dispatch, getState) => {
+		const field = selectSelectedField(getState());
+		if (field) await dispatch(refreshForecast(field.id, { isForced: true }));
+	};
 }

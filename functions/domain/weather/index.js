@@ -1,1 +1,4 @@
-export {};
+export * from "./forecast.js";
+export * from "./packedJson.js";
+export * from "./requests.js";
+export * from "./thresholds.js";

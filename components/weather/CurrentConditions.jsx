@@ -1,0 +1,63 @@
+import { StyleSheet, View } from "react-native";
+import { colors, spacing } from "../../constants/tokens";
+import { AppText } from "../ui/AppText";
+import { getSky } from "./skies";
+import { SkyIcon } from "./SkyIcon";
+import { formatCompassPoint, formatTemperature, formatWind } from "./weatherFormat";
+
+const SKY_ICON_SIZE = 64;
+
+function describeCurrentWind(hour, units) {
+	if (!hour) return "No hourly data left";
+	if (hour.windMph === null) return "No wind data";
+	const speed = formatWind(hour.windMph, units);
+	if (hour.windDirectionDeg === null) return `Wind ${speed}`;
+	return `Wind from ${formatCompassPoint(hour.windDirectionDeg)}, ${speed}`;
+}
+
+/** Returns what to show for now: the current hour or, once the hours have run out, the day's sky. */
+export function getCurrentConditions({ hourly, daily }) {
+	return hourly[0] ?? { temperatureF: null, isDaylight: true, weatherCode: daily[0].weatherCode };
+}
+
+export function CurrentConditions({ forecast, units }) {
+	const { temperatureF, weatherCode, isDaylight } = getCurrentConditions(forecast);
+	const [day] = forecast.daily;
+	return (
+		<View accessible style={styles.row}>
+			<AppText variant="display" color={colors.onDark} maxFontSizeMultiplier={1}>
+				{formatTemperature(temperatureF, units)}
+			</AppText>
+			<View style={styles.details}>
+				<View style={styles.texts}>
+					<AppText variant="heading" color={colors.onDark}>
+						{getSky(weatherCode).label}
+					</AppText>
+					<AppText variant="secondary" color={colors.onDarkSecondary}>
+						High {formatTemperature(day.maxTemperatureF, units)} · Low{" "}
+						{formatTemperature(day.minTemperatureF, units)}
+					</AppText>
+					<AppText variant="secondary" color={colors.onDarkSecondary}>
+						{describeCurrentWind(forecast.hourly[0], units)}
+					</AppText>
+				</View>
+				<View style={styles.sky}>
+					<SkyIcon
+						weatherCode={weatherCode}
+						isDaylight={isDaylight}
+						size={SKY_ICON_SIZE}
+						isOnDark
+					/>
+				</View>
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingLeft: spacing.xs },
+	// Where the text leaves no room, the sky icon wraps to a second line that is clipped.
+	details: { flex: 1, height: 76, flexDirection: "row", flexWrap: "wrap", overflow: "hidden" },
+	texts: { flexGrow: 1, maxWidth: "100%", height: 76, justifyContent: "center" },
+	sky: { height: 76, justifyContent: "center" },
+});
