@@ -1,1 +1,4 @@
-export {};
+export * from "./calibrationSchemas.js";
+export * from "./drills.js";
+export * from "./seedingRate.js";
+export * from "./seedWeight.js";

@@ -1,0 +1,28 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../constants/tokens";
+import { SyncMarker } from "../sync/SyncMarker";
+import { Card } from "../ui/Card";
+import { CardHeader } from "../ui/CardHeader";
+import { formatTrimmedMeasure } from "./calibrationFormat";
+import { MeasurementTiles } from "./MeasurementTiles";
+
+export function DrillProfileCard({ drill, units }) {
+	const tiles = [
+		{ label: "Openers", value: String(drill.openers) },
+		{ label: "Row spacing", value: formatTrimmedMeasure(drill.rowSpacingIn, "spacing", units) },
+		{ label: "Wheel", value: formatTrimmedMeasure(drill.wheelCircFt, "distance", units) },
+		{ label: "Target", value: formatTrimmedMeasure(drill.targetRateLbAc, "seedRate", units, 1) },
+	];
+	return (
+		<Card style={styles.card}>
+			<CardHeader title="Drill profile">
+				<SyncMarker syncStatus={drill.syncStatus} />
+			</CardHeader>
+			<MeasurementTiles tiles={tiles} />
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { gap: spacing.md },
+});

@@ -1,0 +1,54 @@
+import { compareSeedingRate, RATE_TOLERANCE_PERCENT } from "@levee/domain";
+import { StyleSheet, View } from "react-native";
+import { colors, radii, spacing } from "../../constants/tokens";
+import { formatNumber } from "../../utils/numberFormat";
+import { AppText } from "../ui/AppText";
+import { GradientFill } from "../ui/GradientFill";
+import { IconTile } from "../ui/IconTile";
+
+function getGateAdvice({ isWithinTarget, gateChangePercent }) {
+	if (isWithinTarget) {
+		return {
+			icon: "check-bold",
+			title: "Leave the gate where it is",
+			message: `The rate is within ${RATE_TOLERANCE_PERCENT}% of your target.`,
+		};
+	}
+	const shouldOpen = gateChangePercent > 0;
+	const percent = formatNumber(Math.abs(gateChangePercent));
+	return {
+		icon: shouldOpen ? "arrow-expand-horizontal" : "arrow-collapse-horizontal",
+		title: `${shouldOpen ? "Open" : "Close"} the gate about ${percent}%`,
+		message: "Then run it again to check.",
+	};
+}
+
+export function GateAdviceCard({ run }) {
+	const { icon, title, message } = getGateAdvice(compareSeedingRate(run));
+	return (
+		<View accessible style={styles.card}>
+			<GradientFill />
+			<IconTile icon={icon} tone="accent" />
+			<View style={styles.texts}>
+				<AppText variant="heading" color={colors.onDark}>
+					{title}
+				</AppText>
+				<AppText variant="secondary" color={colors.onDarkSecondary}>
+					{message}
+				</AppText>
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: spacing.md,
+		padding: spacing.lg,
+		borderRadius: radii.card,
+		overflow: "hidden",
+	},
+	texts: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,96 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { useDispatch, useSelector } from "react-redux";
+import { createDrillSchema, getDrillInputs } from "../../components/calibration/calibrationForms";
+import {
+	DrillNameField,
+	getFocusNextProps,
+	OpenersField,
+	RowSpacingField,
+	TargetRateField,
+	WheelCircumferenceField,
+} from "../../components/calibration/DrillFields";
+import { Button } from "../../components/ui/Button";
+import { EqualRow } from "../../components/ui/EqualRow";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { FormCard } from "../../components/ui/FormCard";
+import { Screen } from "../../components/ui/Screen";
+import { ScreenHeader } from "../../components/ui/ScreenHeader";
+import { ScrollPage } from "../../components/ui/ScrollPage";
+import { useToast } from "../../components/ui/ToastProvider";
+import { useAction } from "../../hooks/useAction";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { selectUnits } from "../../store/account/accountSelectors";
+import { saveDrill } from "../../store/calibration/calibrationThunks";
+import { selectRecord } from "../../store/records/recordsSelectors";
+
+/** Edits the drill `route.params.drillId`, or adds one without it. */
+export function DrillEditorScreen({ navigation, route }) {
+	const dispatch = useDispatch();
+	const showToast = useToast();
+	const units = useSelector(selectUnits);
+	// A snapshot, so that a pull does not change the form while it is being edited.
+	const [drill] = useState(
+		useSelector((state) => selectRecord(state, "drills", route.params?.drillId)),
+	);
+	const form = useForm({
+		mode: "onTouched",
+		defaultValues: getDrillInputs(drill, units),
+		resolver: valibotResolver(createDrillSchema(drill, units)),
+	});
+	const { control } = form;
+	const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+	const save = useAction(
+		form.handleSubmit(async (values) => {
+			await dispatch(saveDrill({ id: drill?.id, ...values }));
+			showToast("Drill saved");
+			allowLeaving();
+			navigation.goBack();
+		}),
+	);
+
+	return (
+		<Screen
+			footer={
+				<>
+					<ErrorBanner message={save.errorMessage} />
+					<Button label="Save drill" isBusy={save.isRunning} onPress={save.run} />
+				</>
+			}
+		>
+			<ScreenHeader
+				leading="close"
+				title={drill ? "Edit drill" : "New drill"}
+				subtitle={drill ? "Past runs do not change" : "Measure once, reuse each run"}
+			/>
+			<ScrollPage>
+				<FormCard>
+					<DrillNameField control={control} {...getFocusNextProps(form, "targetRateLbAc")} />
+					<TargetRateField
+						control={control}
+						units={units}
+						{...getFocusNextProps(form, "openers")}
+					/>
+				</FormCard>
+				<FormCard title="Measurements">
+					<EqualRow>
+						<OpenersField control={control} {...getFocusNextProps(form, "rowSpacingIn")} />
+						<RowSpacingField
+							control={control}
+							units={units}
+							{...getFocusNextProps(form, "wheelCircFt")}
+						/>
+					</EqualRow>
+					<WheelCircumferenceField
+						control={control}
+						units={units}
+						hint="How far the drive wheel rolls in one turn."
+						onSubmitEditing={() => save.run()}
+					/>
+				</FormCard>
+			</ScrollPage>
+		</Screen>
+	);
+}
