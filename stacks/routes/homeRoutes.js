@@ -1,3 +1,3 @@
-import { ScaffoldScreen } from "../../screens/ScaffoldScreen";
+import { HomeScreen } from "../../screens/home/HomeScreen";
 
-export const homeRoutes = { tab: { Home: ScaffoldScreen } };
+export const homeRoutes = { tab: { Home: HomeScreen } };
