@@ -1,10 +1,10 @@
 import { useToday } from "../../hooks/useNow";
 import { formatMoney } from "../../utils/numberFormat";
+import { GrowerIdentity } from "../growers/GrowerIdentity";
+import { useGrowerContacts } from "../growers/useGrowerContacts";
 import { Banner } from "../ui/Banner";
+import { Card } from "../ui/Card";
 import { FormCard } from "../ui/FormCard";
-import { IconTile } from "../ui/IconTile";
-import { ListRow } from "../ui/ListRow";
-import { RowCard } from "../ui/RowCard";
 import { ClaimTimeline } from "./ClaimTimeline";
 import { FigureHero } from "./FigureHero";
 import { RebateProgress } from "./RebateProgress";
@@ -32,6 +32,15 @@ function ChangeBanner({ claim, progress }) {
 	);
 }
 
+function ClaimantCard({ grower }) {
+	const { contacts } = useGrowerContacts([grower.id]);
+	return (
+		<Card>
+			<GrowerIdentity grower={contacts.get(grower.id) ?? grower} />
+		</Card>
+	);
+}
+
 /** What staff read above the invoices of a claim. `progress` is measured from today's invoices. */
 export function ClaimReviewHeader({ evidence: { claim, program, grower }, progress }) {
 	const today = useToday();
@@ -48,15 +57,7 @@ export function ClaimReviewHeader({ evidence: { claim, program, grower }, progre
 				<Banner tone="caution" icon="flag" message="An invoice on this claim has been voided." />
 			) : null}
 			<ChangeBanner claim={claim} progress={progress} />
-			{grower ? (
-				<RowCard>
-					<ListRow
-						leading={<IconTile icon="account-outline" />}
-						title={claim.businessName}
-						subtitle={[grower.name, grower.email].filter(Boolean).join("\n")}
-					/>
-				</RowCard>
-			) : null}
+			{grower ? <ClaimantCard grower={grower} /> : null}
 			<FormCard title="Qualifies today">
 				<RebateProgress terms={program} progress={progress.progress} />
 			</FormCard>

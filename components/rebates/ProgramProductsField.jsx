@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { selectRecords } from "../../store/records/recordsSelectors";
 import { compareNames } from "../../utils/collation";
+import { CategoryTile } from "../products/CategoryTile";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
-import { IconTile } from "../ui/IconTile";
 import { InputFrame } from "../ui/InputFrame";
 import { ListRow } from "../ui/ListRow";
 import { OptionSheet } from "../ui/OptionSheet";
@@ -35,7 +35,7 @@ export function ProgramProductsField({ control, onAdd }) {
 		return (
 			<ListRow
 				key={productId}
-				leading={<IconTile icon="leaf" tone="good" size={40} />}
+				leading={<CategoryTile category={product?.category ?? "Other"} size={40} />}
 				title={name}
 				subtitle={product && describeProduct(product)}
 				trailing={

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { shallowEqual, useSelector } from "react-redux";
 import { selectRecord } from "../../store/records/recordsSelectors";
 import { formatShortDate } from "../../utils/dateFormat";
+import { CategoryTile } from "../products/CategoryTile";
 import { CardHeader } from "../ui/CardHeader";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
@@ -35,7 +36,7 @@ export function ProgramTermsCard({ program, today }) {
 			{products.map((product) => (
 				<ListRow
 					key={product.id}
-					leading={<IconTile icon="leaf" tone="good" size={40} />}
+					leading={<CategoryTile category={product.category} size={40} />}
 					title={product.name}
 					subtitle={productCaption}
 					onPress={() => navigation.push("ProductDetail", { productId: product.id })}

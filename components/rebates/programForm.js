@@ -3,10 +3,19 @@ import * as v from "valibot";
 import { createDecimalInputSchema } from "../../utils/inputSchemas";
 import { formatNumber } from "../../utils/numberFormat";
 
+/** Drops a typed percent sign, and the text of the unit input while the form hides it. */
+function normalizeFormValues(values) {
+	const { rewardType, rewardValue, unit } = values;
+	return {
+		...values,
+		rewardValue: rewardType === "percent" ? rewardValue.replace(/%\s*$/, "") : rewardValue,
+		unit: isUnitProgram(values) ? unit : "",
+	};
+}
+
 export const programFormSchema = v.pipe(
-	// The unit input is hidden when the terms need none, so its text must not fail validation.
 	v.unknown(),
-	v.transform((values) => (isUnitProgram(values) ? values : { ...values, unit: "" })),
+	v.transform(normalizeFormValues),
 	createRebateProgramSchema({
 		threshold: createDecimalInputSchema(rebateProgramEntries.threshold),
 		rewardValue: createDecimalInputSchema(rebateProgramEntries.rewardValue),

@@ -23,6 +23,7 @@ import { useToday } from "../../hooks/useNow";
 import { useServices } from "../../hooks/useServices";
 import { selectRecord } from "../../store/records/recordsSelectors";
 import { callServer } from "../../store/serverActions";
+import { getInvalidFormMessage } from "../../utils/formMessages";
 
 // Without the option, a rule across inputs is skipped while any one input is invalid.
 const resolver = valibotResolver(programFormSchema, { abortPipeEarly: false });
@@ -43,7 +44,7 @@ export function ProgramEditorScreen({ navigation, route }) {
 		mode: "onTouched",
 		defaultValues: getProgramFormValues(program, today),
 	});
-	const { isDirty, isSubmitted, errors } = formState;
+	const { isDirty, isSubmitted } = formState;
 	const allowLeaving = useDiscardGuard(isDirty);
 
 	// Changing one input can clear the error of another, such as a date or the unit.
@@ -65,10 +66,9 @@ export function ProgramEditorScreen({ navigation, route }) {
 		if (navigation.isFocused()) navigation.goBack();
 	}, PROGRAM_MESSAGES);
 
-	const hasErrors = isSubmitted && Object.keys(errors).length > 0;
 	const footer = (
 		<>
-			<ErrorBanner message={hasErrors ? "Check the entries marked in red." : save.errorMessage} />
+			<ErrorBanner message={getInvalidFormMessage(formState) ?? save.errorMessage} />
 			<Button label="Save program" isBusy={save.isRunning} onPress={handleSubmit(save.run)} />
 		</>
 	);

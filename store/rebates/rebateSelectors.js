@@ -12,16 +12,17 @@ import { selectRecords } from "../records/recordsSelectors";
 /** The collections that a rebate summary reads. */
 export const REBATE_COLLECTIONS = ["rebatePrograms", "rebateClaims", "invoices"];
 
-const STATUS_ORDER = ["rejected", "running", "submitted", "approved", "ended", "upcoming"];
-
 /** Returns whether nothing is left to do or to wait for in the program of `summary`. */
 export function isPastRebate({ status, daysLeft }) {
 	return status === "paid" || (daysLeft < 0 && status !== "submitted" && status !== "approved");
 }
 
 function getSortRank(summary) {
-	if (summary.canSubmit) return -1;
-	return isPastRebate(summary) ? STATUS_ORDER.length : STATUS_ORDER.indexOf(summary.status);
+	const { status, progress, canSubmit } = summary;
+	if (canSubmit) return 0;
+	if (isPastRebate(summary)) return 4;
+	if (status === "rejected" || (status === "running" && progress.progress > 0)) return 1;
+	return status === "submitted" || status === "approved" ? 2 : 3;
 }
 
 function compareSummaries(first, second) {

@@ -1,6 +1,6 @@
 import { listProgramInvoiceFilters } from "@levee/domain";
-import { pullCollections } from "../sync/pull";
 import { callServer } from "../serverActions";
+import { pullCollections } from "../sync/pull";
 import { REBATE_COLLECTIONS } from "./rebateSelectors";
 
 const INVOICE_PAGE_SIZE = 250;
