@@ -1,4 +1,4 @@
-import { BUSINESS_TIME_ZONE, getCalendarDate } from "@levee/domain";
+import { countClaimDaysLeft, getRebateDate } from "@levee/domain";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
@@ -7,6 +7,7 @@ import { useCollections } from "../../hooks/useCollections";
 import { useNow } from "../../hooks/useNow";
 import { selectLinkedPrograms } from "../../store/products/productSelectors";
 import { formatShortDate } from "../../utils/dateFormat";
+import { describeReward } from "../rebates/rebateText";
 import { CardHeader } from "../ui/CardHeader";
 import { CardStatus } from "../ui/CardStatus";
 import { IconTile } from "../ui/IconTile";
@@ -19,7 +20,7 @@ export function LinkedProgramsCard({ productId }) {
 	const navigation = useNavigation();
 	const source = useCollections(["rebatePrograms"]);
 	const programs = useSelector((state) => selectLinkedPrograms(state, productId));
-	const today = getCalendarDate(useNow(), BUSINESS_TIME_ZONE);
+	const today = getRebateDate(useNow());
 
 	const header = (
 		<>
@@ -41,15 +42,16 @@ export function LinkedProgramsCard({ productId }) {
 					subtitle="No program counts this product."
 				/>
 			) : null}
-			{programs.map(({ id, name, claimDeadline }) => {
-				const isOpen = today <= claimDeadline;
+			{programs.map((program) => {
+				const isOpen = countClaimDaysLeft(program, today) >= 0;
+				const deadline = formatShortDate(program.claimDeadline, today);
 				return (
 					<ListRow
-						key={id}
+						key={program.id}
 						leading={<IconTile icon="tag-outline" tone={isOpen ? "caution" : "unknown"} />}
-						title={name}
-						subtitle={`${isOpen ? "Claim by" : "Closed"} ${formatShortDate(claimDeadline, today)}`}
-						onPress={() => navigation.navigate("ProgramDetail", { programId: id })}
+						title={program.name}
+						subtitle={`${describeReward(program)} · ${isOpen ? "claim by" : "closed"} ${deadline}`}
+						onPress={() => navigation.navigate("ProgramDetail", { programId: program.id })}
 					/>
 				);
 			})}

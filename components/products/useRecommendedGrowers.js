@@ -5,12 +5,17 @@ import { buildRecommendationQuery } from "../../store/purchases/staffQueries";
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
+function applyChanges(savedIds, { addedGrowerIds, removedGrowerIds }) {
+	const growerIds = new Set([...addedGrowerIds, ...savedIds]);
+	return [...growerIds].filter((growerId) => !removedGrowerIds.includes(growerId));
+}
+
 /**
  * Returns the `growerIds` to whom the product of `form` is recommended: those on the server, with
  * the form's `addedGrowerIds` and `removedGrowerIds` applied. `toggleGrower` edits those two.
  */
 export function useRecommendedGrowers({ control, getValues, setValue }) {
-	const [productId, addedIds, removedIds] = useWatch({
+	const [productId, addedGrowerIds, removedGrowerIds] = useWatch({
 		control,
 		name: ["id", "addedGrowerIds", "removedGrowerIds"],
 	});
@@ -24,19 +29,16 @@ export function useRecommendedGrowers({ control, getValues, setValue }) {
 	}, [hasMore, isLoadingMore, errorCode]);
 
 	const savedIds = useMemo(() => records.map((record) => record.growerId), [records]);
-	const growerIds = [...new Set([...addedIds, ...savedIds])].filter(
-		(id) => !removedIds.includes(id),
-	);
+	const growerIds = applyChanges(savedIds, { addedGrowerIds, removedGrowerIds });
 
 	const toggleGrower = useCallback(
 		({ id: growerId }) => {
-			const isAdded = getValues("addedGrowerIds").includes(growerId);
-			const name = savedIds.includes(growerId) && !isAdded ? "removedGrowerIds" : "addedGrowerIds";
-			const ids = getValues(name);
-			const nextIds = ids.includes(growerId)
-				? ids.filter((id) => id !== growerId)
-				: [growerId, ...ids];
-			setValue(name, nextIds, CHANGE_OPTIONS);
+			const [targetName, otherName] = applyChanges(savedIds, getValues()).includes(growerId)
+				? ["removedGrowerIds", "addedGrowerIds"]
+				: ["addedGrowerIds", "removedGrowerIds"];
+			const otherIds = getValues(otherName).filter((id) => id !== growerId);
+			setValue(otherName, otherIds, CHANGE_OPTIONS);
+			setValue(targetName, [growerId, ...getValues(targetName)], CHANGE_OPTIONS);
 		},
 		[getValues, savedIds, setValue],
 	);

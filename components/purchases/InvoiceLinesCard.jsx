@@ -2,11 +2,12 @@ import { summarizeInvoiceLines } from "@levee/domain";
 import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../constants/tokens";
 import { formatCount, formatMoney } from "../../utils/numberFormat";
+import { formatQuantity } from "../../utils/quantityFormat";
 import { AppText } from "../ui/AppText";
 import { CardHeader } from "../ui/CardHeader";
 import { RowCard } from "../ui/RowCard";
 import { Touchable } from "../ui/Touchable";
-import { formatLineQuantity, formatUnitPrice } from "./invoiceFormat";
+import { formatUnitPrice } from "./invoiceFormat";
 import { InvoiceTotal } from "./InvoiceTotal";
 
 /** The lines and totals of `invoice`. A line from the catalog calls `onOpenProduct(productId)`. */
@@ -45,7 +46,7 @@ function LineRow({ line, onOpenProduct }) {
 					{line.description}
 				</AppText>
 				<AppText variant="secondary">
-					{`${prefix}${formatLineQuantity(line)} × ${formatUnitPrice(line)}`}
+					{`${prefix}${formatQuantity(line.qty, line.unit)} × ${formatUnitPrice(line)}`}
 				</AppText>
 			</View>
 			<AppText variant="strong">{formatMoney(line.amount)}</AppText>

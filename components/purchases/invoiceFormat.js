@@ -1,6 +1,6 @@
 import { countCalendarDays, getInvoiceStatus, MAX_LINE_DECIMALS } from "@levee/domain";
 import { formatShortDate } from "../../utils/dateFormat";
-import { formatCount, formatMoney, formatNumber } from "../../utils/numberFormat";
+import { formatCount, formatMoney } from "../../utils/numberFormat";
 
 /** The label, tone and icon of each status that getInvoiceStatus returns. */
 export const INVOICE_STATUSES = {
@@ -39,10 +39,6 @@ export function describeInvoiceRow(invoice, today) {
 	const { label } = INVOICE_STATUSES[getInvoiceStatus(invoice, today)];
 	const parts = [invoice.number, label, formatMoney(invoice.total)];
 	return [...parts, describeInvoiceDate(invoice, today)].join(", ");
-}
-
-export function formatLineQuantity({ qty, unit }) {
-	return `${formatNumber(qty, MAX_LINE_DECIMALS, 0)} ${unit}`;
 }
 
 export function formatUnitPrice({ unitPrice }) {

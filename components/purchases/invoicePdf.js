@@ -2,7 +2,8 @@ import { getInvoiceStatus, summarizeInvoiceLines } from "@levee/domain";
 import { MARK_SHAPES } from "../../constants/mark";
 import { formatCalendarDate } from "../../utils/dateFormat";
 import { formatMoney } from "../../utils/numberFormat";
-import { formatLineQuantity, formatUnitPrice, INVOICE_STATUSES } from "./invoiceFormat";
+import { formatQuantity } from "../../utils/quantityFormat";
+import { formatUnitPrice, INVOICE_STATUSES } from "./invoiceFormat";
 import { INVOICE_PDF_STYLES } from "./invoicePdfStyles";
 
 const HTML_ENTITIES = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;", "'": "&#39;" };
@@ -11,12 +12,12 @@ function escapeHtml(text) {
 	return text.replace(/[&<>"']/g, (character) => HTML_ENTITIES[character]);
 }
 
-function renderMark() {
-	const paths = MARK_SHAPES.map(
-		({ d, fill, stroke = "none", strokeWidth = 0, strokeLinecap = "butt" }) =>
-			`<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}" stroke-linecap="${strokeLinecap}"/>`,
+// The shapes have React's attribute names: `strokeWidth` is `stroke-width` in markup.
+function renderPath(shape) {
+	const attributes = Object.entries(shape).map(
+		([name, value]) => `${name.replace(/[A-Z]/g, "-$&").toLowerCase()}="${value}"`,
 	);
-	return `<svg width="52" height="52" viewBox="0 0 100 100">${paths.join("")}</svg>`;
+	return `<path ${attributes.join(" ")}/>`;
 }
 
 function renderFact(label, value) {
@@ -27,7 +28,7 @@ function renderLine(line, index) {
 	return `<tr>
 		<td class="index">${index + 1}</td>
 		<td>${escapeHtml(line.description)}${line.qty < 0 ? " <em>(return)</em>" : ""}</td>
-		<td class="number">${escapeHtml(formatLineQuantity(line))}</td>
+		<td class="number quantity">${escapeHtml(formatQuantity(line.qty, line.unit))}</td>
 		<td class="number">${formatUnitPrice(line)}</td>
 		<td class="number amount">${formatMoney(line.amount)}</td>
 	</tr>`;
@@ -60,7 +61,7 @@ function renderDocument(invoice, today) {
 <body>
 	${isVoid ? '<div class="watermark">VOID</div>' : ""}
 	<header>
-		${renderMark()}
+		<svg width="52" height="52" viewBox="0 0 100 100">${MARK_SHAPES.map(renderPath).join("")}</svg>
 		<div class="title"><span class="label">Invoice</span><h1>${number}</h1></div>
 		<span class="status tone-${tone}">${label.toUpperCase()}</span>
 	</header>
@@ -72,7 +73,7 @@ function renderDocument(invoice, today) {
 	</section>
 	<table>
 		<thead><tr>
-			<th class="index">#</th><th>Item</th><th class="number">Quantity</th>
+			<th class="index">#</th><th>Items on ${number}</th><th class="number">Quantity</th>
 			<th class="number">Unit price</th><th class="number">Amount</th>
 		</tr></thead>
 		<tbody>${invoice.lines.map(renderLine).join("")}</tbody>

@@ -49,11 +49,12 @@ ${TONE_RULES}
 .facts strong { display: block; font-size: 11.5pt; }
 table { width: 100%; border-collapse: collapse; }
 tr, .closing { break-inside: avoid; page-break-inside: avoid; }
-th, td { padding: 6pt 8pt; text-align: left; vertical-align: top; }
+th, td { padding: 5pt 8pt; text-align: left; vertical-align: top; }
 th { white-space: nowrap; background: ${tones.brand.fill}; color: ${tones.brand.text}; }
 td { border-bottom: 0.5pt solid ${colors.border}; }
 .index { width: 1%; white-space: nowrap; color: ${colors.textSecondary}; }
 .number { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+.quantity { width: 96pt; white-space: normal; }
 .amount { font-weight: 700; }
 .totals { width: 250pt; margin: 12pt 0 0 auto; }
 .totals div { display: flex; justify-content: space-between; padding: 3pt 8pt; }

@@ -19,7 +19,7 @@ export function StaffProductsScreen({ navigation }) {
 
 	return (
 		<Screen>
-			<ScreenHeader title="Catalog" subtitle="Edit and recommend products" />
+			<ScreenHeader title="Products" subtitle="Edit and recommend" />
 			<ProductList
 				source={source}
 				offlineMessage="Saving a product needs a connection."

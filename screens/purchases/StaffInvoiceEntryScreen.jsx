@@ -41,6 +41,8 @@ export function StaffInvoiceEntryScreen({ navigation }) {
 	const form = useForm({
 		defaultValues,
 		mode: "onTouched",
+		// Otherwise the resolver skips the comparison of the dates while any other input is invalid.
+		criteriaMode: "all",
 		resolver: valibotResolver(invoiceFormSchema),
 	});
 	const allowLeaving = useDiscardGuard(form.formState.isDirty);

@@ -38,7 +38,6 @@ export function summarizeBalance(invoices, today) {
 		balance: sumTotals(unpaid),
 		unpaidCount: unpaid.length,
 		overdueBalance: sumTotals(overdue),
-		overdueCount: overdue.length,
 		nextDueDate: upcomingDueDates.sort()[0] ?? null,
 	};
 }
