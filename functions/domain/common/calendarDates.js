@@ -1,4 +1,3 @@
-import { tzOffset } from "@date-fns/tz/tzOffset";
 import { DAY_MS, MINUTE_MS } from "./durations.js";
 
 // A calendar date is a `YYYY-MM-DD` string. Such strings sort and compare as dates do.
@@ -6,9 +5,28 @@ import { DAY_MS, MINUTE_MS } from "./durations.js";
 /** The time zone of the exchange and of rebate deadlines. */
 export const BUSINESS_TIME_ZONE = "America/Chicago";
 
+const wallClockFormats = new Map();
+
+function getWallClockFormat(timeZone) {
+	// Constructing an Intl.DateTimeFormat costs far more than using one.
+	if (!wallClockFormats.has(timeZone)) {
+		const dateOptions = { year: "numeric", month: "numeric", day: "numeric" };
+		const timeOptions = { hour: "numeric", minute: "numeric", hour12: false };
+		wallClockFormats.set(
+			timeZone,
+			new Intl.DateTimeFormat("en-US", { timeZone, ...dateOptions, ...timeOptions }),
+		);
+	}
+	return wallClockFormats.get(timeZone);
+}
+
 /** Returns a Date whose UTC fields are the wall clock in `timeZone` at `instantMs`. */
 export function getWallClock(instantMs, timeZone) {
-	return new Date(instantMs + tzOffset(timeZone, new Date(instantMs)) * MINUTE_MS);
+	// Hermes lacks the "longOffset" time zone name that @date-fns/tz reads, so the digits are parsed.
+	const text = getWallClockFormat(timeZone).format(instantMs);
+	const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
+	// With `hour12: false`, some engines write midnight as 24.
+	return new Date(Date.UTC(year, month - 1, day, hour % 24, minute) + (instantMs % MINUTE_MS));
 }
 
 function formatUtcDate(date) {

@@ -2,6 +2,7 @@ import {
 	addCalendarDays,
 	countCalendarDays,
 	getCalendarDate,
+	getWallClock,
 	isCalendarDate,
 } from "./calendarDates.js";
 
@@ -19,4 +20,13 @@ test("counts days backward as negative", () => {
 
 test.each(["2027-02-30", "2027-2-3", "6/8/2027", ""])("refuses %j as a calendar date", (text) => {
 	expect(isCalendarDate(text)).toBe(false);
+});
+
+test.each([
+	["2027-06-09T05:30:15Z", "America/Chicago", "2027-06-09T00:30:15"],
+	["2027-03-14T08:00:00Z", "America/Chicago", "2027-03-14T03:00:00"],
+	["2027-11-07T07:00:00Z", "America/Chicago", "2027-11-07T01:00:00"],
+	["2027-12-31T19:00:00Z", "Asia/Kolkata", "2028-01-01T00:30:00"],
+])("%s in %s reads %s", (instant, timeZone, expected) => {
+	expect(getWallClock(Date.parse(instant), timeZone)).toEqual(new Date(`${expected}Z`));
 });
