@@ -20,10 +20,17 @@ export function BoundaryPanel({ fieldName, draft, status, units, edits, onUse })
 							{fieldName}
 						</AppText>
 						<AppText variant="overline">·</AppText>
-						<AppText variant="overline">{cornerCount}</AppText>
+						<AppText variant="overline" style={styles.count}>
+							{cornerCount}
+						</AppText>
 					</View>
-					<AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-						{status.acres === null ? "—" : formatAreaValue(status.acres, units)}
+					<AppText
+						variant="figure"
+						color={status.isUsable ? colors.text : colors.placeholder}
+						numberOfLines={1}
+						adjustsFontSizeToFit
+					>
+						{formatAreaValue(status.acres, units)}
 						<AppText variant="input" color={colors.textSecondary} style={styles.unit}>
 							{` ${AREA_UNIT_NAMES[units].noun}`}
 						</AppText>
@@ -65,5 +72,6 @@ const styles = StyleSheet.create({
 	texts: { flex: 1 },
 	line: { flexDirection: "row", gap: spacing.xs },
 	name: { flexShrink: 1 },
+	count: { flexShrink: 0 },
 	unit: { letterSpacing: 0 },
 });

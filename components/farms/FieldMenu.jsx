@@ -39,7 +39,7 @@ export function FieldMenu({ field, onMove, onClose }) {
 		{
 			icon: "archive-arrow-down-outline",
 			label: "Archive",
-			description: "Leaves totals and pickers until you restore it",
+			description: "You can restore it later",
 			onPress: () => save(updateField(field.id, { archived: true }), `${field.name} archived`),
 		},
 	];

@@ -26,7 +26,7 @@ export function useFarmActions({ onDeleted } = {}) {
 	}
 
 	function saveMove(farm, toIndex) {
-		return save(moveFarm(farm.id, toIndex), `${farm.name} is now number ${toIndex + 1}`);
+		return save(moveFarm(farm.id, toIndex), `${farm.name} moved to position ${toIndex + 1}`);
 	}
 
 	function getMoveActions(farm, index, farmCount) {

@@ -7,7 +7,7 @@ export const OFFLINE_MESSAGE = "Changes are saved on this phone and sync when yo
 /** Returns the `source` of the farm and field lists. */
 export function useFarmSource() {
 	const source = useCollections(["farms", "fields"]);
-	const hasFarms = useSelector((state) => selectFarms(state).length > 0);
+	const hasUnsentFarm = useSelector((state) => selectFarms(state).some((farm) => farm.syncStatus));
 	// A farm added offline must show even though `fields` has never been pulled.
-	return { ...source, hasCopy: source.hasCopy || (hasFarms && !source.isLoading) };
+	return { ...source, hasCopy: source.hasCopy || hasUnsentFarm };
 }

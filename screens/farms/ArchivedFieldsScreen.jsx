@@ -71,9 +71,7 @@ export function ArchivedFieldsScreen({ navigation, route }) {
 					<>
 						<RejectedEditsBanner />
 						{fields.length > 0 ? (
-							<AppText variant="secondary">
-								These are left out of totals and forecasts. Tap one to restore it.
-							</AppText>
+							<AppText variant="secondary">Tap a field to restore it to a farm.</AppText>
 						) : null}
 					</>
 				}

@@ -89,7 +89,6 @@ export function BoundaryMap({
 			showsMyLocationButton={false}
 			toolbarEnabled={false}
 			moveOnMarkerPress={false}
-			poiClickEnabled={false}
 			rotateEnabled={false}
 			pitchEnabled={false}
 			onMapReady={() => setIsReady(true)}
@@ -112,7 +111,8 @@ export function BoundaryMap({
 			))}
 			{corners.map((corner, index) => (
 				<CornerMarker
-					key={index}
+					// Android keeps a bitmap of a marker's view, so a new appearance needs a new marker.
+					key={`${index}/${index === selectedIndex}`}
 					index={index}
 					corner={corner}
 					isSelected={index === selectedIndex}

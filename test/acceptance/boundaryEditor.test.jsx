@@ -119,6 +119,7 @@ test("an override survives a changed boundary", async () => {
 	await press("Use this boundary");
 	await press("Save field");
 
+	expect(await screen.findByLabelText("Acres: 58.0")).toBeOnTheScreen();
 	await expectServerRecord("fields", fields[0].id, {
 		acres: 58,
 		isAcresOverridden: true,
@@ -189,5 +190,6 @@ test("removing a boundary keeps the acres and the location", async () => {
 	await press("Remove boundary");
 	await press("Save field");
 
+	expect(await screen.findByLabelText("Acres: 40.0")).toBeOnTheScreen();
 	await expectServerRecord("fields", fields[0].id, { boundary: null, acres: 39.99, lat: 34.5018 });
 });

@@ -58,12 +58,14 @@ test("a blank farm name gets a message", async () => {
 	expect(await screen.findByText("Enter a name for the farm.")).toBeOnTheScreen();
 });
 
-test("a farm added before any load succeeded is listed", async () => {
+test("a farm added offline, before any load succeeded, is listed", async () => {
 	const phone = createTestPhone();
 	phone.interceptRequest = (url) => {
 		if (url.includes(":runQuery")) throw new TypeError("Network request failed");
 	};
 	await phone.launch(await admin.createAccount());
+	await screen.findByText("Could not load");
+	await phone.setOnline(false);
 
 	await press("Add farm");
 	await typeInto("Farm name", "Lease");
@@ -145,7 +147,7 @@ test("an archived field leaves the farm's count and acres", async () => {
 
 	await pressCard("Home Place");
 	await pressCard("North 40");
-	await press(/Leaves totals/);
+	await press(/You can restore it later/);
 
 	expect(await screen.findByLabelText("Acres: 118.6")).toBeOnTheScreen();
 	expect(screen.getByLabelText("Field: 1")).toBeOnTheScreen();

@@ -2,10 +2,16 @@ import { buildFarm, buildField } from "../../fixtures/farmFixtures.js";
 import { getSeedLogin } from "../../seed/accounts.js";
 import { buildSampleOperation } from "../../seed/farms.js";
 
-const LONG_FARM_NAME = "Grand Prairie Bottomland and Tailwater Recovery Partnership II";
+const LONG_FARM_NAME = "Grand Prairie Bottomland and Tailwater Recovery Partnership";
 const LONG_FIELD_NAME = "Northwest quarter behind the old gin by the tailwater ditch";
-const FARM_QUERY_PATTERN = /:runQuery/;
-const EDITOR_HEIGHT = 1080;
+const QUERY_PATTERN = /:runQuery/;
+const COMMIT_PATTERN = /:commit/;
+const DENIED_RESPONSE = {
+	status: 403,
+	headers: { "access-control-allow-origin": "*" },
+	json: { error: { status: "PERMISSION_DENIED", message: "denied by the scenario" } },
+};
+const EDITOR_HEIGHT = 1220;
 
 async function createSampleAccount(admin) {
 	const account = await admin.createAccount();
@@ -132,13 +138,13 @@ export const scenarios = {
 		await waitForText("Hold a farm and drag to reorder.");
 		const { x, y } = await findByText("Home Place").boundingBox();
 		await dragMouse(page, [x, y], [x, y + 190], 900);
-		await waitForText("Home Place is now number 2");
+		await waitForText("Home Place moved to position 2");
 		await capture("reordered");
 	},
 
 	async longNamesInMetric({ admin, open, openTab, press, fill, waitForText, capture }) {
 		const account = await admin.createAccount({ units: "metric" });
-		const farm = buildFarm(account.uid, { name: LONG_FARM_NAME.slice(0, 60) });
+		const farm = buildFarm(account.uid, { name: LONG_FARM_NAME });
 		const crops = ["Rice", "Soybeans", "Corn", "Wheat", "Cotton"];
 		await admin.writeRecords("farms", [
 			farm,
@@ -184,14 +190,31 @@ export const scenarios = {
 		await capture("boundary-long-metric");
 	},
 
-	async loadFailure({ page, admin, open, press, waitForText, failRequests, capture }) {
+	async syncStates({ page, admin, open, openTab, press, waitForText, capture }) {
 		const account = await createSampleAccount(admin);
-		await failRequests(FARM_QUERY_PATTERN);
+		const stalledRoutes = [];
+		await page.route(QUERY_PATTERN, (route) =>
+			route.request().postData()?.includes('"collectionId":"fields"')
+				? stalledRoutes.push(route)
+				: route.continue(),
+		);
 		await open(account);
+		await openTab("Farms");
+		await waitForText("Loading");
+		await capture("loading");
+
+		await page.route(QUERY_PATTERN, (route) => route.abort());
+		await Promise.all(stalledRoutes.map((route) => route.abort()));
 		await waitForText("Could not load");
 		await capture("failed");
-		await page.unroute(FARM_QUERY_PATTERN);
+
+		await page.unrouteAll();
 		await press("Retry");
-		await waitForText("Hold a farm and drag to reorder.");
+		await waitForText("Fields: 5");
+		await page.route(COMMIT_PATTERN, (route) => route.fulfill(DENIED_RESPONSE));
+		await press("Options for Bayou Meto");
+		await press("Move up");
+		await waitForText("Not accepted");
+		await capture("rejected");
 	},
 };
