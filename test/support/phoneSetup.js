@@ -19,6 +19,10 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 
 Object.assign(globalThis, globalThis.nodeFetchGlobals);
+// Node's own json() returns arrays from outside Jest's sandbox, which fail the SDK's `instanceof`.
+Response.prototype.json = async function parseJson() {
+	return JSON.parse(await this.text());
+};
 
 // A cold start in the Functions emulator takes several seconds on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
@@ -37,8 +41,9 @@ afterEach(() => {
 	if (messages.length > 0) throw new Error(`console.error was called:\n${messages.join("\n\n")}`);
 });
 
-// react-native-drawer-layout triggers this deprecation warning on import.
+// react-native-drawer-layout and expo-notifications print these on import.
 const printWarning = console.warn;
 console.warn = (message, ...args) => {
-	if (!/^InteractionManager has been deprecated/.test(message)) printWarning(message, ...args);
+	if (!/^(InteractionManager has been deprecated|expo-notifications: Android Push)/.test(message))
+		printWarning(message, ...args);
 };
