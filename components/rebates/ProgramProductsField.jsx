@@ -2,8 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
-import { selectRecords } from "../../store/records/recordsSelectors";
-import { compareNames } from "../../utils/collation";
+import { selectProducts } from "../../store/products/productSelectors";
 import { CategoryTile } from "../products/CategoryTile";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
@@ -18,7 +17,7 @@ function describeProduct({ category, unit, active }) {
 /** Chooses the `productIds` of a program form. `onAdd` receives each product that is added. */
 export function ProgramProductsField({ control, onAdd }) {
 	const { field, fieldState } = useController({ control, name: "productIds" });
-	const products = useSelector((state) => selectRecords(state, "products"));
+	const products = useSelector(selectProducts);
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 	const findProduct = (productId) => products.find((product) => product.id === productId);
 	const otherProducts = products.filter((product) => !field.value.includes(product.id));
@@ -70,13 +69,11 @@ export function ProgramProductsField({ control, onAdd }) {
 				<OptionSheet
 					title="Add a product"
 					searchLabel="Search products"
-					options={otherProducts
-						.map((product) => ({
-							value: product.id,
-							label: product.name,
-							description: describeProduct(product),
-						}))
-						.sort((first, second) => compareNames(first.label, second.label))}
+					options={otherProducts.map((product) => ({
+						value: product.id,
+						label: product.name,
+						description: describeProduct(product),
+					}))}
 					onSelect={addProduct}
 					onClose={() => setIsPickerOpen(false)}
 				/>

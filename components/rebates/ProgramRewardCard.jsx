@@ -1,7 +1,7 @@
 import { isUnitProgram, normalizeSearchText } from "@levee/domain";
 import { useController, useWatch } from "react-hook-form";
 import { useSelector } from "react-redux";
-import { selectRecords } from "../../store/records/recordsSelectors";
+import { selectProducts } from "../../store/products/productSelectors";
 import { Banner } from "../ui/Banner";
 import { FormCard } from "../ui/FormCard";
 import { InputFrame } from "../ui/InputFrame";
@@ -32,7 +32,7 @@ function SegmentedField({ control, name, label, options }) {
 }
 
 function OtherUnitBanner({ productIds, unit }) {
-	const products = useSelector((state) => selectRecords(state, "products"));
+	const products = useSelector(selectProducts);
 	const product = products.find(
 		(candidate) =>
 			productIds.includes(candidate.id) &&

@@ -26,7 +26,7 @@ export function ProgramTermsCard({ program, today }) {
 			<ListRow
 				leading={<IconTile icon="calendar-range" size={40} />}
 				title={`Buy ${describeProgramDates(program, today)}`}
-				subtitle="Returns subtract, and void invoices do not count"
+				subtitle="Less returns and void invoices"
 			/>
 			<ListRow
 				leading={<IconTile icon="clock-outline" size={40} />}

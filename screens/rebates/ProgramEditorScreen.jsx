@@ -25,8 +25,7 @@ import { selectRecord } from "../../store/records/recordsSelectors";
 import { callServer } from "../../store/serverActions";
 import { getInvalidFormMessage } from "../../utils/formMessages";
 
-// Without the option, a rule across inputs is skipped while any one input is invalid.
-const resolver = valibotResolver(programFormSchema, { abortPipeEarly: false });
+const resolver = valibotResolver(programFormSchema);
 
 export function ProgramEditorScreen({ navigation, route }) {
 	const dispatch = useDispatch();
@@ -42,6 +41,8 @@ export function ProgramEditorScreen({ navigation, route }) {
 	const { control, handleSubmit, formState, getValues, setValue, trigger } = useForm({
 		resolver,
 		mode: "onTouched",
+		// Otherwise a rule across inputs is skipped while any other input is invalid.
+		criteriaMode: "all",
 		defaultValues: getProgramFormValues(program, today),
 	});
 	const { isDirty, isSubmitted } = formState;

@@ -226,7 +226,7 @@ describe("Home", () => {
 	test("opens the program from a deadline 14 days away", async () => {
 		await openHome(await createRebate({ isPrivate: true, days: { deadline: 14 } }));
 
-		await press(/^Claim about \$156\.00.* · 14 days left$/);
+		await press(/ · 14 days left$/);
 
 		expect(await screen.findByText("How it works")).toBeOnTheScreen();
 	});

@@ -101,6 +101,7 @@ export const scenarios = {
 
 	async rejected({
 		page,
+		openTab,
 		admin,
 		open,
 		openDrawerItem,
@@ -121,7 +122,9 @@ export const scenarios = {
 		});
 		await routeCollection(page, "rebatePrograms", answerWithLongName);
 		await open(account);
-		await waitForText("Purchases");
+		await openTab("Home");
+		await waitForText("Resubmit for about $156.00");
+		await capture("home-rejected");
 		await openDrawerItem("Rebates");
 		await waitForText("Edit and resubmit");
 		await capture("list-rejected");
@@ -190,8 +193,17 @@ export const scenarios = {
 		await waitForText("Longest wait first");
 		await waitForText(LONG_BUSINESS_NAME);
 		await capture("staff-claims");
+		await press("To pay");
+		await press("Seed Loyalty");
+		await press("Mark paid");
+		await waitForText("Mark $840.00 as paid?");
+		await capture("claim-mark-paid");
+		await press("Cancel");
+		await press("Back");
+		await press("To decide");
 		await press(LONG_BUSINESS_NAME);
 		await waitForText("Changed since it was submitted");
+		await waitForText("Verified");
 		await capture("claim-review-flagged", { height: 1400 });
 		await press("Approve");
 		await waitForText("Amount to approve");
@@ -203,11 +215,7 @@ export const scenarios = {
 		await capture("claim-reject-invalid");
 		await fill("Note to the grower", "INV-3088 was voided. Please resubmit.");
 		await press("Reject claim");
-		await press("To pay");
-		await press("Seed Loyalty");
-		await press("Mark paid");
-		await waitForText("Mark $840.00 as paid?");
-		await capture("claim-mark-paid");
+		await waitForText("Claim rejected");
 	},
 
 	async staffWithoutClaims({ page, open, press, waitForText, capture }) {
