@@ -3,5 +3,7 @@
  * may be out of view, or null. It takes the `formState` of react-hook-form.
  */
 export function getInvalidFormMessage({ isSubmitted, errors }) {
-	return isSubmitted && Object.keys(errors).length > 0 ? "Fix what is marked in red above." : null;
+	return isSubmitted && Object.keys(errors).length > 0
+		? "Fix the marked entries, then save."
+		: null;
 }

@@ -13,10 +13,13 @@ export const ProductCard = memo(function ProductCard({ product, onOpen }) {
 		<Card onPress={() => onOpen(product.id)} style={styles.card}>
 			<CategoryTile category={product.category} size={52} />
 			<View style={styles.texts}>
+				<AppText variant="overline">{product.category}</AppText>
 				<AppText variant="heading">{product.name}</AppText>
-				<AppText variant="secondary" numberOfLines={2}>
-					{[product.category, firstRate].filter(Boolean).join(" · ")}
-				</AppText>
+				{firstRate ? (
+					<AppText variant="secondary" numberOfLines={1}>
+						{firstRate}
+					</AppText>
+				) : null}
 				{product.active ? null : (
 					<Badge label="Inactive" icon="eye-off-outline" style={styles.badge} />
 				)}

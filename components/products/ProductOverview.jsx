@@ -26,7 +26,7 @@ export function ProductOverview({ product, isRecommended }) {
 					{product.name}
 				</AppText>
 				<AppText color={colors.onDarkSecondary}>
-					{`${product.category} · billing unit: ${product.unit}`}
+					{`${product.category} · priced per ${product.unit}`}
 				</AppText>
 			</View>
 			{product.description ? (

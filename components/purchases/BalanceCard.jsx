@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/tokens";
 import { formatShortDate } from "../../utils/dateFormat";
@@ -13,38 +14,38 @@ function describeUnpaidInvoices({ unpaidCount, nextDueDate }, today) {
 }
 
 /** `summary` is the result of summarizeBalance. */
-export function BalanceCard({ summary, today }) {
+export const BalanceCard = memo(function BalanceCard({ summary, today }) {
 	const { balance, unpaidCount, overdueBalance } = summary;
 	return (
 		<View accessible style={styles.card}>
 			<GradientFill />
-			<AppText variant="overline" color={colors.onDarkSecondary}>
-				{balance < 0 ? "Credit balance" : "Balance due"}
-			</AppText>
-			<View style={styles.figureRow}>
-				<AppText variant="figure" color={colors.onDark} numberOfLines={1} adjustsFontSizeToFit>
-					{formatMoney(Math.abs(balance))}
+			<View style={styles.topRow}>
+				<AppText variant="overline" color={colors.onDarkSecondary}>
+					{balance < 0 ? "Credit balance" : "Balance due"}
 				</AppText>
 				{overdueBalance > 0 ? (
 					<Badge tone="poor" icon="alert-circle" label={`${formatMoney(overdueBalance)} overdue`} />
 				) : null}
 				{unpaidCount === 0 ? <Badge tone="accent" icon="check-circle" label="All paid up" /> : null}
 			</View>
+			<AppText variant="figure" color={colors.onDark} numberOfLines={1} adjustsFontSizeToFit>
+				{formatMoney(Math.abs(balance))}
+			</AppText>
 			<AppText variant="secondary" color={colors.onDarkSecondary}>
 				{describeUnpaidInvoices(summary, today)}
 			</AppText>
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
-	card: { gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card, overflow: "hidden" },
-	figureRow: {
+	card: { gap: 2, padding: spacing.lg, borderRadius: radii.card, overflow: "hidden" },
+	topRow: {
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",
 		justifyContent: "space-between",
 		columnGap: spacing.sm,
-		rowGap: 2,
+		rowGap: spacing.xs,
 	},
 });

@@ -1,3 +1,4 @@
+import { memo, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/tokens";
 import { formatCount } from "../../utils/numberFormat";
@@ -12,23 +13,32 @@ const STATUS_OPTIONS = [
 	...Object.entries(INVOICE_STATUSES).map(([value, { label }]) => ({ value, label })),
 ];
 
-/** Edits `filters`, as filterInvoices takes them. `onChange` receives the changed key. */
-export function InvoiceFilters({ filters, years, matchCount, onChange }) {
+// Memoized, like the balance and the rows, so that a keystroke renders little but the search bar.
+const StatusChips = memo(function StatusChips({ value, onChange }) {
+	return <ChipRow label="Status" options={STATUS_OPTIONS} value={value} onChange={onChange} />;
+});
+
+/** Edits `filters`, as filterInvoices takes them, through its state setter `setFilters`. */
+export function InvoiceFilters({ filters, setFilters, years, matchCount }) {
+	const setStatus = useCallback(
+		(status) => setFilters((current) => ({ ...current, status })),
+		[setFilters],
+	);
+	const setYear = useCallback(
+		(year) => setFilters((current) => ({ ...current, year })),
+		[setFilters],
+	);
+
 	return (
 		<>
 			<SearchBar
 				label="Search number or product"
 				value={filters.searchText}
-				onChange={(searchText) => onChange({ searchText })}
+				onChange={(searchText) => setFilters({ ...filters, searchText })}
 			/>
-			<ChipRow
-				label="Status"
-				options={STATUS_OPTIONS}
-				value={filters.status}
-				onChange={(status) => onChange({ status })}
-			/>
+			<StatusChips value={filters.status} onChange={setStatus} />
 			<View style={styles.resultRow}>
-				<YearFilter years={years} value={filters.year} onChange={(year) => onChange({ year })} />
+				<YearFilter years={years} value={filters.year} onChange={setYear} />
 				<AppText variant="secondary" aria-live="polite">
 					{formatCount(matchCount, "invoice")}
 				</AppText>

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { colors, sizes } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
@@ -9,7 +9,7 @@ import { Touchable } from "../ui/Touchable";
 const ALL_YEARS = { value: null, label: "All years" };
 
 /** Chooses one of `years`, or null for all of them. */
-export function YearFilter({ years, value, onChange }) {
+export const YearFilter = memo(function YearFilter({ years, value, onChange }) {
 	const [isOpen, setIsOpen] = useState(false);
 	const label = value ?? ALL_YEARS.label;
 	return (
@@ -35,7 +35,7 @@ export function YearFilter({ years, value, onChange }) {
 			) : null}
 		</>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	button: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: 2 },

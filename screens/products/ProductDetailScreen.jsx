@@ -18,7 +18,7 @@ export function ProductDetailScreen({ route }) {
 
 	return (
 		<Screen>
-			<ScreenHeader title="Product" subtitle={product?.category} />
+			<ScreenHeader title="Product" />
 			<ScrollPage
 				source={{ ...source, hasCopy: source.hasCopy || product !== null }}
 				skeleton={<SkeletonList rowCount={3} />}

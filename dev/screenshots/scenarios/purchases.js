@@ -6,10 +6,10 @@ const LONG_PRODUCT_NAME = "Extended-Residual Preemergence Grass and Sedge Herbic
 const FIRESTORE_QUERY = /:runQuery/;
 
 export const scenarios = {
-	async list({ open, openTab, press, fill, waitForText, setOnline, capture }) {
+	async list({ page, open, openTab, press, fill, waitForText, setOnline, capture }) {
 		await open(getSeedLogin("grower"));
 		await waitForText("INV-2041");
-		await capture("home-card", { height: 1100 });
+		await capture("home-card", { height: 1000 });
 		await openTab("Purchases");
 		await waitForText("Balance due");
 		await capture("list");
@@ -25,34 +25,30 @@ export const scenarios = {
 		await press(/^INV-1960,/);
 		await capture("detail-void");
 		await press("Back");
-		await press("Overdue");
+		await page.getByRole("radio", { name: "Overdue" }).click();
 		await setOnline(false);
 		await fill("Search number or product", "herb");
 		await capture("offline");
 	},
 
-	async states({
-		page,
-		admin,
-		open,
-		openTab,
-		press,
-		waitForText,
-		stallRequests,
-		failRequests,
-		capture,
-	}) {
+	async states({ page, admin, open, openTab, press, waitForText, capture }) {
 		const grower = await admin.createAccount({ businessName: LONG_BUSINESS_NAME });
+		let failInvoiceRequests;
+		const failure = new Promise((resolve) => {
+			failInvoiceRequests = resolve;
+		});
+		await page.route(FIRESTORE_QUERY, async (route) => {
+			if (!route.request().postData()?.includes('"invoices"')) return route.continue();
+			await failure;
+			return route.abort();
+		});
 		await open(grower);
-		await waitForText("Markets");
-		await stallRequests(FIRESTORE_QUERY);
 		await openTab("Purchases");
 		await capture("loading");
-		await page.unrouteAll({ behavior: "ignoreErrors" });
-		await failRequests(FIRESTORE_QUERY);
+		failInvoiceRequests();
 		await waitForText("Could not load");
 		await capture("failed");
-		await page.unrouteAll({ behavior: "ignoreErrors" });
+		await page.unrouteAll({ behavior: "wait" });
 		await press("Retry");
 		await waitForText("No invoices yet");
 		await capture("empty");
