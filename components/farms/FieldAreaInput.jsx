@@ -10,7 +10,7 @@ import { formatAcresInput, isInputOfAcres, measureFieldBoundary } from "./fieldF
 function getHint(measurement, isOverridden) {
 	if (!measurement) return "Type it, or draw the boundary to measure it.";
 	if (isOverridden) return "Your number is used everywhere in Levee.";
-	return "From the boundary. You can type your own.";
+	return "Measured. You can type your own.";
 }
 
 /** The area input of the field form. `onUseMeasured` receives the acres of the boundary. */

@@ -2,6 +2,8 @@ import { formatShortDate } from "../../utils/dateFormat";
 import { formatCount } from "../../utils/numberFormat";
 import { convertToDisplay, formatMeasureValue } from "../../utils/units";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** The area unit in words, within a sentence and as a label. */
 export const AREA_UNIT_NAMES = {
 	imperial: { noun: "acres", label: "Acres" },
@@ -16,7 +18,7 @@ export function formatAreaValue(acres, units) {
 
 /** Returns "40.0 acres". */
 export function formatArea(acres, units) {
-	return `${formatAreaValue(acres, units)} ${AREA_UNIT_NAMES[units].noun}`;
+	return `${formatAreaValue(acres, units)}${NO_BREAK_SPACE}${AREA_UNIT_NAMES[units].noun}`;
 }
 
 /** Returns "Rice · CLL18". */
@@ -25,13 +27,14 @@ export function formatCrop({ crop, variety }) {
 }
 
 export function formatPlanting(plantingDate, today) {
-	return `${plantingDate > today ? "Planting" : "Planted"} ${formatShortDate(plantingDate, today)}`;
+	const dateText = formatShortDate(plantingDate, today).replaceAll(" ", NO_BREAK_SPACE);
+	return `${plantingDate > today ? "Planting" : "Planted"} ${dateText}`;
 }
 
 /** Returns "34.50181° N, 91.54781° W". */
 export function formatCoordinates({ lat, lon }) {
-	const latText = `${Math.abs(lat).toFixed(5)}°\u00a0${lat < 0 ? "S" : "N"}`;
-	const lonText = `${Math.abs(lon).toFixed(5)}°\u00a0${lon < 0 ? "W" : "E"}`;
+	const latText = `${Math.abs(lat).toFixed(5)}°${NO_BREAK_SPACE}${lat < 0 ? "S" : "N"}`;
+	const lonText = `${Math.abs(lon).toFixed(5)}°${NO_BREAK_SPACE}${lon < 0 ? "W" : "E"}`;
 	return `${latText}, ${lonText}`;
 }
 

@@ -7,13 +7,15 @@ const FALLBACK_CAMERA = { center: { lat: 34.5, lon: -91.55 }, latSpan: 1.5 };
 // In degrees of latitude: about 220 m and 1.3 km.
 const MIN_BOUNDARY_SPAN = 0.002;
 const POINT_SPAN = 0.012;
+// Keeps every corner clear of the map buttons on a 320-point screen.
+const FRAME_PADDING_RATIO = 0.24;
 
 function frameCamera(points) {
 	const minLatSpan = points.length === 1 ? POINT_SPAN : MIN_BOUNDARY_SPAN;
 	const { center, latSpan } = fitViewport(points, {
 		width: 1,
 		height: 1,
-		padding: 0.2,
+		padding: FRAME_PADDING_RATIO,
 		minLatSpan,
 	});
 	return { center, latSpan };

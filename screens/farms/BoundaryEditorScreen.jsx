@@ -28,7 +28,7 @@ function getInitialPoints({ boundary, location, farmId }, neighbors) {
 }
 
 function getHint(cornerCount) {
-	if (cornerCount < MIN_BOUNDARY_POINT_COUNT) return "Tap each corner of the field in order.";
+	if (cornerCount < MIN_BOUNDARY_POINT_COUNT) return "Tap each corner in order.";
 	return "Tap to add. Hold a corner to drag it.";
 }
 

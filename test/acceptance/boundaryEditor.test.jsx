@@ -164,6 +164,18 @@ test("draws the neighboring fields, except archived ones", async () => {
 	});
 });
 
+test("moves the map to the phone's position", async () => {
+	const { phone } = await openMapOfField();
+	const animateToRegion = jest.spyOn(screen.UNSAFE_getByType(MapView).instance, "animateToRegion");
+	phone.settings.position = { lat: 34.3712, lon: -91.6385 };
+
+	await press("Go to my location");
+
+	expect(animateToRegion).toHaveBeenCalledWith(
+		expect.objectContaining({ latitude: 34.3712, longitude: -91.6385 }),
+	);
+});
+
 test("adds road names to the satellite view", async () => {
 	await openEmptyMap();
 	expect(screen.UNSAFE_getByType(MapView).props.mapType).toBe("satellite");

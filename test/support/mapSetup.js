@@ -1,3 +1,5 @@
-// react-native-maps runs as it does on a phone, down to its native views. Only the native module
-// that it requires at import is replaced; the app calls none of its methods.
-jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
+import { NativeModules } from "react-native";
+
+// react-native-maps runs as it does on a phone, down to its native views. It requires this native
+// module at import, and the app calls none of its methods.
+NativeModules.RNMapsAirModule = {};
