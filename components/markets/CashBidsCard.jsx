@@ -1,11 +1,13 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
+import { colors } from "../../constants/tokens";
 import { selectLatestCashBids } from "../../store/markets/marketSelectors";
 import { formatMoney } from "../../utils/numberFormat";
 import { AppText } from "../ui/AppText";
 import { CardHeader } from "../ui/CardHeader";
 import { Divider } from "../ui/Divider";
+import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
 import { RowCard } from "../ui/RowCard";
 import { ListSheet } from "../ui/Sheet";
@@ -61,18 +63,21 @@ export function CashBidsCard({ nowMs, onPressBid }) {
 }
 
 function CashBidRow({ bid, nowMs, onPress }) {
-	const prices = (
-		<View style={styles.prices}>
-			<AppText variant="heading">{formatMoney(bid.price)}</AppText>
-			<AppText variant="secondary">{formatBushelPrice(bid.price)}/bu</AppText>
-		</View>
+	const trailing = (
+		<>
+			<View style={styles.prices}>
+				<AppText variant="heading">{formatMoney(bid.price)}</AppText>
+				<AppText variant="secondary">{formatBushelPrice(bid.price)}/bu</AppText>
+			</View>
+			{onPress ? <Icon name="dots-vertical" color={colors.textSecondary} /> : null}
+		</>
 	);
 	return (
 		<ListRow
 			accessible
 			title={bid.location}
 			subtitle={formatDateAndTime(bid.postedAt, nowMs)}
-			trailing={prices}
+			trailing={trailing}
 			onPress={onPress}
 		/>
 	);

@@ -21,7 +21,7 @@ export function EditableCashBids({ onSelectLocation }) {
 	async function removeBid({ id, location, price }) {
 		const isConfirmed = await confirm({
 			title: "Remove this bid?",
-			message: `Growers will no longer see ${formatMoney(price)} at ${location}. An earlier bid for that location will show again.`,
+			message: `Growers will no longer see ${formatMoney(price)} at ${location}. If the location has an earlier bid, that one shows instead.`,
 			confirmLabel: "Remove bid",
 			isDestructive: true,
 		});

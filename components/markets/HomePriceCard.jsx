@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/tokens";
-import { useCollections } from "../../hooks/useCollections";
 import { openTab } from "../../utils/navigation";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -13,12 +12,13 @@ import { Touchable } from "../ui/Touchable";
 import { describeQuote, formatContractMonth } from "./marketFormat";
 import { QuoteFigure } from "./QuoteFigure";
 import { Sparkline } from "./Sparkline";
+import { useMarketSource } from "./useMarketSource";
 import { useOpenContracts } from "./useOpenContracts";
 
-/** The price of the nearest quoted contract, for Home. It loads the quotes itself. */
+/** The price of the nearest quoted contract, for Home. It also stores all of Markets for offline use. */
 export function HomePriceCard() {
 	const navigation = useNavigation();
-	const source = useCollections(["futuresQuotes"]);
+	const source = useMarketSource();
 	const { contracts, nowMs } = useOpenContracts();
 	const openMarkets = () => openTab(navigation, "Markets");
 
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
 	card: { paddingVertical: spacing.xs },
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
 	texts: { flexShrink: 1 },
-	sparkline: { flex: 1, minWidth: 40 },
+	sparkline: { flex: 1 },
 	skeleton: { gap: spacing.sm },
 });

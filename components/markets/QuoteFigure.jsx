@@ -6,9 +6,17 @@ import { ChangeBadge, DelayedBadge } from "./QuoteBadges";
 
 /** A quote's price and change above its unit and time. `isCompact` omits the percent and $/bu. */
 export function QuoteFigure({ quote, nowMs, isCompact = false, isOnDark = false }) {
-	const bushelText = isCompact ? "" : ` · ${formatBushelPrice(quote.price)} per bushel`;
-	// No-break spaces keep the time on one line when the caption wraps.
-	const timeText = formatQuoteTime(quote.quotedAt, nowMs).replaceAll(" ", "\u00a0");
+	const captionProps = {
+		variant: "secondary",
+		color: isOnDark ? colors.onDarkSecondary : undefined,
+	};
+	const timeText = formatQuoteTime(quote.quotedAt, nowMs);
+	const timeRow = (
+		<View style={styles.row}>
+			<AppText {...captionProps}>{isCompact ? `per cwt · ${timeText}` : timeText}</AppText>
+			<DelayedBadge quote={quote} nowMs={nowMs} />
+		</View>
+	);
 	return (
 		<View style={styles.figure}>
 			<View style={styles.row}>
@@ -21,16 +29,14 @@ export function QuoteFigure({ quote, nowMs, isCompact = false, isOnDark = false 
 				</AppText>
 				<ChangeBadge quote={quote} hasPercent={!isCompact} />
 			</View>
-			<View style={styles.row}>
-				<AppText
-					variant="secondary"
-					color={isOnDark ? colors.onDarkSecondary : undefined}
-					style={styles.caption}
-				>
-					per cwt{bushelText} · {timeText}
-				</AppText>
-				<DelayedBadge quote={quote} nowMs={nowMs} />
-			</View>
+			{isCompact ? (
+				timeRow
+			) : (
+				<View style={[styles.row, styles.captions]}>
+					<AppText {...captionProps}>per cwt · {formatBushelPrice(quote.price)} per bushel</AppText>
+					{timeRow}
+				</View>
+			)}
 		</View>
 	);
 }
@@ -38,6 +44,7 @@ export function QuoteFigure({ quote, nowMs, isCompact = false, isOnDark = false 
 const styles = StyleSheet.create({
 	figure: { gap: 2 },
 	row: {
+		maxWidth: "100%",
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",
@@ -45,5 +52,5 @@ const styles = StyleSheet.create({
 		rowGap: spacing.xs,
 	},
 	compactPrice: { fontSize: 27 },
-	caption: { flexShrink: 1 },
+	captions: { justifyContent: "space-between" },
 });

@@ -1,5 +1,6 @@
 import { getContractSymbol, listContractMonths } from "@levee/domain";
-import { useController } from "react-hook-form";
+import { useEffect } from "react";
+import { useController, useWatch } from "react-hook-form";
 import { Platform } from "react-native";
 import { DateField } from "../ui/DateField";
 import { FormCard } from "../ui/FormCard";
@@ -28,8 +29,16 @@ function listContractOptions(frontMonth, quotedMonths) {
 }
 
 /** The inputs of createQuoteFormSchema, for a react-hook-form `form`. */
-export function QuoteFormFields({ form: { control, setFocus }, frontMonth, quotedMonths }) {
+export function QuoteFormFields({ form, frontMonth, quotedMonths }) {
+	const { control, getFieldState, setFocus, trigger } = form;
 	const { field: timing } = useController({ control, name: "timing" });
+	const [contractMonth, date] = useWatch({ control, name: ["contractMonth", "date"] });
+
+	// The error under the time also depends on these two inputs.
+	useEffect(() => {
+		if (getFieldState("time").invalid) trigger("time");
+	}, [contractMonth, date, getFieldState, trigger]);
+
 	return (
 		<FormCard>
 			<SelectField

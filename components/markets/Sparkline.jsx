@@ -8,8 +8,11 @@ import { layOutPriceChart } from "./chartLayout";
 import { PriceLine } from "./PriceLine";
 
 const STROKE_INSET = 3;
+// Any narrower, a month of prices is unreadable.
+const MIN_WIDTH = 48;
 const LIGHT_LINE = { color: colors.selected };
-const DARK_LINE = { color: colors.accent, fillColor: colors.accent, fillOpacity: 0.3 };
+// Not the green accent, which would read as a rising price.
+const DARK_LINE = { color: colors.onDarkSecondary, fillColor: colors.water, fillOpacity: 0.4 };
 
 /** The 30-day trend of one contract's `quotes`, as decoration. It needs two days to render. */
 export function Sparkline({ quotes, height, isOnDark = false, style }) {
@@ -30,7 +33,7 @@ export function Sparkline({ quotes, height, isOnDark = false, style }) {
 			onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
 			style={[{ height }, style]}
 		>
-			{width > 0 ? (
+			{width >= MIN_WIDTH ? (
 				<Svg width={width} height={height} style={styles.drawing}>
 					<PriceLine points={points} baselineY={height} {...(isOnDark ? DARK_LINE : LIGHT_LINE)} />
 				</Svg>

@@ -5,13 +5,13 @@ import { ContractPrices } from "../../components/markets/ContractPrices";
 import { formatContractMonth } from "../../components/markets/marketFormat";
 import { MarketsSkeleton } from "../../components/markets/MarketsSkeleton";
 import { PriceDisclaimer } from "../../components/markets/PriceDisclaimer";
+import { useMarketSource } from "../../components/markets/useMarketSource";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { useCollections } from "../../hooks/useCollections";
 import { useNow } from "../../hooks/useNow";
-import { MARKET_COLLECTIONS, selectContract } from "../../store/markets/marketSelectors";
+import { selectContract } from "../../store/markets/marketSelectors";
 import { formatCalendarDate } from "../../utils/dateFormat";
 
 function describeContract(contractMonth, frontMonth) {
@@ -21,7 +21,7 @@ function describeContract(contractMonth, frontMonth) {
 
 export function ContractDetailScreen({ navigation, route }) {
 	const { contractMonth } = route.params;
-	const source = useCollections(MARKET_COLLECTIONS);
+	const source = useMarketSource();
 	const contract = useSelector((state) => selectContract(state, contractMonth));
 	const nowMs = useNow();
 

@@ -4,17 +4,16 @@ import { ContractsCard } from "../../components/markets/ContractsCard";
 import { FeaturedContractCard } from "../../components/markets/FeaturedContractCard";
 import { MarketsSkeleton } from "../../components/markets/MarketsSkeleton";
 import { PriceDisclaimer } from "../../components/markets/PriceDisclaimer";
+import { useMarketSource } from "../../components/markets/useMarketSource";
 import { useOpenContracts } from "../../components/markets/useOpenContracts";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { useCollections } from "../../hooks/useCollections";
 import { selectIsStaff } from "../../store/account/accountSelectors";
-import { MARKET_COLLECTIONS } from "../../store/markets/marketSelectors";
 
 export function MarketsScreen({ navigation }) {
-	const source = useCollections(MARKET_COLLECTIONS);
+	const source = useMarketSource();
 	const isStaff = useSelector(selectIsStaff);
 	const { contracts, frontMonth, nowMs } = useOpenContracts();
 	const [nearestContract, ...laterContracts] = contracts;

@@ -71,6 +71,15 @@ test.each([
 	},
 );
 
+test("offline, the price card opens a stored Markets that was never visited", async () => {
+	const { phone } = await launchLoadedHome();
+	await phone.setOnline(false);
+
+	await press(/^Rough rice/);
+
+	expect(await screen.findByText("Later months")).toBeOnTheScreen();
+});
+
 test("the price card loads on Retry", async () => {
 	let isFailing = true;
 	await launchHome({ shouldFail: (url, body) => isFailing && body.includes("futuresQuotes") });

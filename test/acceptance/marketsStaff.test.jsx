@@ -1,9 +1,10 @@
-import { getFrontMonth, listContractMonths } from "@levee/domain";
-import { screen } from "@testing-library/react-native";
+import { DAY_MS, getFrontMonth, listContractMonths } from "@levee/domain";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { formatContractMonth } from "../../components/markets/marketFormat";
 import { createUniqueId } from "../../dev/emulators/emulatorAdmin";
 import { buildCashBid } from "../../dev/fixtures/marketFixtures";
+import { getPhoneDate } from "../../utils/dateFormat";
 import { admin } from "../support/admin";
 import { launchSignedIn } from "../support/testPhone";
 import { answerDialog, openTab, pickDate, press, typeInto } from "../support/userActions";
@@ -25,6 +26,15 @@ async function enterQuote({ price = "14.235", change = "0.085" } = {}) {
 	await press(new RegExp(`^${CONTRACT_NAME}`), "radio");
 	await typeInto("Last price", price);
 	await typeInto("Change", change);
+}
+
+async function submitQuoteWithFutureTime() {
+	await openStaffTool("Futures");
+	await enterQuote();
+	await press("Earlier", "radio");
+	await pickDate("Date", "2099-06-08");
+	await typeInto("Time", "1:20 pm");
+	await press("Post quote");
 }
 
 async function enterBid(location, price) {
@@ -65,15 +75,18 @@ describe("futures quote entry", () => {
 	});
 
 	test("a future time gets its message", async () => {
-		await openStaffTool("Futures");
-		await enterQuote();
-		await press("Earlier", "radio");
-		await pickDate("Date", "2099-06-08");
-		await typeInto("Time", "1:20 pm");
-
-		await press("Post quote");
+		await submitQuoteWithFutureTime();
 
 		expect(await screen.findByText("That time has not come yet.")).toBeOnTheScreen();
+	});
+
+	test("correcting the date clears the message under the time", async () => {
+		await submitQuoteWithFutureTime();
+		await screen.findByText("That time has not come yet.");
+
+		await pickDate("Date", getPhoneDate(Date.now() - 2 * DAY_MS));
+
+		await waitFor(() => expect(screen.queryByText("That time has not come yet.")).toBeNull());
 	});
 
 	test("offline, posting says so and keeps the input", async () => {

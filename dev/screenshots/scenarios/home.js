@@ -2,9 +2,9 @@ import { DAY_MS } from "@levee/domain";
 import { buildFarm, buildField } from "../../fixtures/farmFixtures.js";
 import { getSeedLogin } from "../../seed/accounts.js";
 
-const WHOLE_PAGE = { height: 1150 };
+const WHOLE_PAGE = { height: 1050 };
 const WEATHER_REQUEST = /getFieldWeather|getWeatherForFields/;
-const CARD_QUERY = /"(futuresQuotes|invoices|rebatePrograms)"/;
+const CARD_QUERY = /"(futuresQuotes|cashBids|invoices|rebatePrograms)"/;
 const LONG_NAME = "North of the Reservoir Between the Bayou and the County Road";
 
 async function createFieldOwner(admin, profileOverrides) {
