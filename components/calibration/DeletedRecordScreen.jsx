@@ -9,7 +9,7 @@ export function DeletedRecordScreen({ noun }) {
 	const navigation = useNavigation();
 	return (
 		<Screen>
-			<ScreenHeader title="Drill Calibration" />
+			<ScreenHeader title="Calibration" />
 			<ScrollPage>
 				<EmptyState
 					icon="trash-can-outline"

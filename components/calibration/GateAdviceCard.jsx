@@ -10,7 +10,7 @@ function getGateAdvice({ isWithinTarget, gateChangePercent }) {
 	if (isWithinTarget) {
 		return {
 			icon: "check-bold",
-			title: "Leave the gate where it is",
+			title: "Keep this gate setting",
 			message: `The rate is within ${RATE_TOLERANCE_PERCENT}% of your target.`,
 		};
 	}

@@ -2,12 +2,19 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 
-/** A two-column grid inside a Card. `tiles` is `[{ label, value }]`. */
+const MAX_HALF_WIDTH_LENGTH = 20;
+
+/** A two-column grid inside a Card, where a long value takes a row. `tiles` is `[{ label, value }]`. */
 export function MeasurementTiles({ tiles }) {
 	return (
 		<View style={styles.grid}>
 			{tiles.map(({ label, value }) => (
-				<View key={label} accessible aria-label={`${label}: ${value}`} style={styles.tile}>
+				<View
+					key={label}
+					accessible
+					aria-label={`${label}: ${value}`}
+					style={[styles.tile, value.length > MAX_HALF_WIDTH_LENGTH && styles.fullWidthTile]}
+				>
 					<AppText variant="secondary">{label}</AppText>
 					<AppText variant="heading">{value}</AppText>
 				</View>
@@ -26,4 +33,5 @@ const styles = StyleSheet.create({
 		borderRadius: radii.tile,
 		backgroundColor: colors.inset,
 	},
+	fullWidthTile: { flexBasis: "100%" },
 });

@@ -17,12 +17,12 @@ import {
 export const STEP_NAMES = ["drill", "openers", "wheel", "weight", "result"];
 
 /**
- * Holds the wizard's step and inputs. `drill` is a snapshot of the chosen drill, or null for a new
- * one, so a pull that changes the drill does not change a run in progress.
+ * Holds the wizard's step and inputs. `drill` is the chosen drill, or null for a new one. It and
+ * `units` are snapshots, so a change from another phone does not alter a run in progress.
  */
 export function useCalibrationWizard(initialDrill) {
 	const dispatch = useDispatch();
-	const units = useSelector(selectUnits);
+	const [units] = useState(useSelector(selectUnits));
 	const [stepIndex, setStepIndex] = useState(0);
 	const [drill, setDrill] = useState(initialDrill);
 	const storedDrill = useSelector((state) => drill && selectRecord(state, "drills", drill.id));

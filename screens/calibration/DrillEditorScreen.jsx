@@ -29,8 +29,8 @@ import { selectRecord } from "../../store/records/recordsSelectors";
 export function DrillEditorScreen({ navigation, route }) {
 	const dispatch = useDispatch();
 	const showToast = useToast();
-	const units = useSelector(selectUnits);
-	// A snapshot, so that a pull does not change the form while it is being edited.
+	// Snapshots, so that a change from another phone does not alter the meaning of typed text.
+	const [units] = useState(useSelector(selectUnits));
 	const [drill] = useState(
 		useSelector((state) => selectRecord(state, "drills", route.params?.drillId)),
 	);

@@ -197,3 +197,17 @@ test("choosing another drill loads its measurements", async () => {
 
 	expect(await screen.findByLabelText("Openers")).toHaveDisplayValue("9");
 });
+
+test("keeps its units when another phone changes the setting during a run", async () => {
+	const { account } = await createDrillOwner();
+	const phone = await openCalibration(account, "Not calibrated yet");
+	await press("Calibrate a drill");
+	await completeSteps({}, {}, { "Wheel turns": "50" });
+
+	await admin.updateRecord("users", account.uid, { units: "metric" });
+	await phone.resume();
+	await screen.findByText("Target 16.8 kg/ha", { includeHiddenElements: true });
+	await completeSteps({ "Seed weight": "1.8" });
+
+	expect(await screen.findByLabelText(/Actual 12\.5 lb\/ac/)).toBeOnTheScreen();
+});

@@ -5,7 +5,7 @@ import { AppText } from "../../ui/AppText";
 
 const WIDTH = 340;
 const HEIGHT = 180;
-const CALLOUT_BOX = { width: 180, height: 24 };
+const CALLOUT_BOX = { width: 220, height: 24 };
 
 /**
  * Scales SVG `children`, drawn in a 340 × 180 box, to its parent's width. `callouts` is
@@ -23,7 +23,7 @@ export function DrawingFrame({ description, callouts = [], children }) {
 					style={[styles.anchor, { left: `${(x / WIDTH) * 100}%`, top: `${(y / HEIGHT) * 100}%` }]}
 				>
 					<View style={styles.callout}>
-						<AppText variant="label" allowFontScaling={false} color={colors.onDark}>
+						<AppText aria-hidden variant="label" allowFontScaling={false} color={colors.onDark}>
 							{text}
 						</AppText>
 					</View>

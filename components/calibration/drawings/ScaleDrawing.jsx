@@ -24,7 +24,7 @@ const HEAPED_SEEDS = [
 	[182, 110, 10],
 ];
 const CUP_XS = [262, 298];
-const CALLOUTS = [{ text: "Zero it with the empty tub", x: 170, y: 166 }];
+const CALLOUTS = [{ text: "Zero on the empty tub first", x: 170, y: 166 }];
 
 export const ScaleDrawing = memo(function ScaleDrawing() {
 	return (
@@ -52,7 +52,7 @@ function Scale() {
 			<Rect x={110} y={118} width={120} height={7} rx={3.5} fill={colors.action} />
 			<Rect x={144} y={129} width={52} height={18} rx={4} fill={colors.navy} />
 			<Stroke
-				d="M157 133h6v10h-6Zm10 10h.1m4-10h6v10h-6Zm10 0h6v10h-6Z"
+				d="M157 133v10m5 0h.1m4-10h6v10h-6Zm0 5h6m4-5h6v10h-6Z"
 				color={colors.accent}
 				width={1.8}
 			/>

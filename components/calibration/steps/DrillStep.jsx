@@ -22,7 +22,7 @@ export function DrillStep({ wizard }) {
 		<>
 			<GuideCard
 				drawing={<DrillDrawing />}
-				guidance="Have the seed you will plant, a tape, some cups and a scale."
+				guidance="You will need the seed you plan to plant, a tape measure, cups and a scale."
 			/>
 			<FormCard>
 				{defaultDrill ? (

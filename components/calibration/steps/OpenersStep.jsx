@@ -35,7 +35,7 @@ export function OpenersStep({ wizard }) {
 					name="sampledOpenerCount"
 					label="Openers caught"
 					placeholder="All"
-					hint="How many you catch seed from. Leave it blank for all."
+					hint="Leave it blank if you catch seed from them all."
 					inputMode="numeric"
 					onSubmitEditing={goToNextStep}
 				/>

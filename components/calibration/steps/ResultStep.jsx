@@ -2,6 +2,7 @@ import { useSelector } from "react-redux";
 import { selectFarmGroups } from "../../../store/farms/farmSelectors";
 import { EqualRow } from "../../ui/EqualRow";
 import { FormCard } from "../../ui/FormCard";
+import { RowCard } from "../../ui/RowCard";
 import { SelectField } from "../../ui/SelectField";
 import { SwitchRow } from "../../ui/SwitchRow";
 import { TextField } from "../../ui/TextField";
@@ -18,6 +19,16 @@ export function ResultStep({ wizard }) {
 	return (
 		<>
 			<RunResult run={measurements} units={units} />
+			{differsFromDrill ? (
+				<RowCard>
+					<SwitchRow
+						title="Update the drill too"
+						subtitle="Keep this target and these measurements for next time."
+						value={inputs.shouldUpdateDrill}
+						onChange={(shouldUpdate) => form.setValue("shouldUpdateDrill", shouldUpdate)}
+					/>
+				</RowCard>
+			) : null}
 			<FormCard>
 				<EqualRow>
 					<TextField
@@ -37,14 +48,6 @@ export function ResultStep({ wizard }) {
 						/>
 					) : null}
 				</EqualRow>
-				{differsFromDrill ? (
-					<SwitchRow
-						title="Update the drill too"
-						subtitle="Keep this target and these measurements for next time."
-						value={inputs.shouldUpdateDrill}
-						onChange={(shouldUpdate) => form.setValue("shouldUpdateDrill", shouldUpdate)}
-					/>
-				) : null}
 			</FormCard>
 		</>
 	);

@@ -51,7 +51,7 @@ export function WeightStep({ wizard }) {
 					tone="info"
 					icon="history"
 					title={`Last run: ${formatScaleReading(previousRun.seedLb, weightUnit)}, or ${formatMeasure(previousRun.rateLbAc, "seedRate", units)}`}
-					message="Empty the cups before you turn the wheel again."
+					message="Empty the cups before the next run."
 				/>
 			) : null}
 		</>

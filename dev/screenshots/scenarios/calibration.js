@@ -1,4 +1,4 @@
-import { DAY_MS } from "@levee/domain";
+import { DAY_MS, MINUTE_MS } from "@levee/domain";
 import { buildCalibrationRun, buildDrill } from "../../fixtures/calibrationFixtures.js";
 import { buildFarm, buildField } from "../../fixtures/farmFixtures.js";
 import { getSeedLogin } from "../../seed/accounts.js";
@@ -6,6 +6,7 @@ import { getSeedLogin } from "../../seed/accounts.js";
 const LONG_DRILL_NAME = "Thirty-foot folding no-till drill with the small-seed box on";
 const LONG_FIELD_NAME = "Northeast corner behind the old cotton gin, east of the road";
 const FIRESTORE_QUERIES = /:runQuery/;
+const FIRESTORE_COMMITS = /:commit/;
 
 async function createGrower(admin, { fieldName = "North 40", ...profile } = {}) {
 	const account = await admin.createAccount(profile);
@@ -44,7 +45,7 @@ export const scenarios = {
 		await capture("history");
 		await press("Gate 20 · North 40");
 		await waitForText("Setup for this run");
-		await capture("run", { height: 1080 });
+		await capture("run", { height: 1000 });
 		await press("Back");
 		await press("Drill options");
 		await capture("drill-options");
@@ -130,7 +131,7 @@ export const scenarios = {
 		await capture("metric-step-4");
 		await press("Next");
 		await waitForText("Run more turns");
-		await capture("metric-result-warnings", { height: 1200 });
+		await capture("metric-result-warnings", { height: 1300 });
 		await press("Save run");
 		await press("Done");
 		await waitForText("Waiting to sync");
@@ -152,6 +153,30 @@ export const scenarios = {
 		await press("Discard");
 		await press("Back");
 		await capture("metric-drills-offline");
+	},
+
+	async conflicts({ admin, page, open, openDrawerItem, press, fill, waitForText, capture }) {
+		const { account } = await createGrower(admin);
+		const drill = buildDrill(account.uid);
+		await admin.writeRecords("drills", [drill]);
+		await page.route(FIRESTORE_COMMITS, (route) =>
+			route.fulfill({ status: 403, json: { error: { status: "PERMISSION_DENIED" } } }),
+		);
+		await open(account);
+		await openDrawerItem("Drill Calibration");
+		await press(drill.name);
+		await press("Drill options");
+		await press("Edit drill");
+		await fill("Openers", "24");
+		await press("Save drill");
+		await waitForText("Not accepted");
+		await capture("rejected");
+		await press("Calibrate this drill");
+		const deletedAt = Date.now() + MINUTE_MS;
+		await admin.updateRecord("drills", drill.id, { updatedAt: deletedAt, deletedAt });
+		await press("Back");
+		await waitForText("This drill was deleted");
+		await capture("deleted-elsewhere");
 	},
 
 	async loading({ admin, page, open, openDrawerItem, press, waitForText, capture }) {
