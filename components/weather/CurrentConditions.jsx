@@ -25,9 +25,11 @@ export function CurrentConditions({ forecast, units }) {
 	const [day] = forecast.daily;
 	return (
 		<View accessible style={styles.row}>
-			<AppText variant="display" color={colors.onDark} maxFontSizeMultiplier={1}>
-				{formatTemperature(temperatureF, units)}
-			</AppText>
+			{temperatureF === null ? null : (
+				<AppText variant="display" color={colors.onDark} maxFontSizeMultiplier={1}>
+					{formatTemperature(temperatureF, units)}
+				</AppText>
+			)}
 			<View style={styles.details}>
 				<View style={styles.texts}>
 					<AppText variant="heading" color={colors.onDark}>

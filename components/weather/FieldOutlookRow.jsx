@@ -28,7 +28,7 @@ function describeOutlook({ daily, today, timeZone }, activityKey) {
 	const [{ sprayWindows, badges }] = daily;
 	const [window] = sprayWindows;
 	if (!window) return badges.spray.rating === "unknown" ? "No data today" : "No window today";
-	return `${window.rating === "good" ? "Today" : "With care"} ${formatHourRange(window, timeZone)}`;
+	return `${window.rating === "good" ? "Today" : "With care:"} ${formatHourRange(window, timeZone)}`;
 }
 
 function describeRow(field, forecast, activityKey) {

@@ -1,6 +1,5 @@
 import { isForecastStale } from "@levee/domain";
-import { StyleSheet, View } from "react-native";
-import { spacing, tones } from "../../constants/tokens";
+import { tones } from "../../constants/tokens";
 import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";
 import { TextButton } from "../ui/TextButton";
@@ -15,14 +14,18 @@ function describeNotice({ problem, age, isStale, isPending }) {
 			message: "It will refresh when you have signal.",
 		};
 	}
+	if (problem && !age) return problem;
 	if (problem) {
-		return { ...problem, message: age ? `Showing the forecast from ${age} ago.` : problem.message };
+		return {
+			...problem,
+			message: `Showing ${isStale ? "a stale" : "the"} forecast from ${age} ago.`,
+		};
 	}
 	if (!isStale) return null;
 	return {
 		tone: "offline",
 		icon: "clock-alert-outline",
-		title: `Forecast is ${age} old`,
+		title: `Stale · forecast is ${age} old`,
 		message: isPending ? "Getting a new one…" : "The wind may have changed.",
 		remedy: "retry",
 	};
@@ -36,25 +39,13 @@ export function ForecastBanner({ problem, fetchedAt, nowMs, isPending, onRetry }
 	if (!notice) return null;
 
 	const { tone, icon, title, message, remedy } = notice;
-	const hasRetry = remedy === "retry";
 	return (
 		<Banner tone={tone} icon={icon} title={title} message={message}>
-			<View style={[styles.trailing, isStale && hasRetry && styles.stacked]}>
-				{isStale ? <Badge tone="caution" label="Stale" /> : null}
-				{hasRetry ? (
-					<TextButton
-						label="Retry"
-						color={tones[tone].text}
-						disabled={isPending}
-						onPress={onRetry}
-					/>
-				) : null}
-			</View>
+			{remedy === "retry" ? (
+				<TextButton label="Retry" color={tones[tone].text} disabled={isPending} onPress={onRetry} />
+			) : (
+				isStale && <Badge tone="caution" label="Stale" />
+			)}
 		</Banner>
 	);
 }
-
-const styles = StyleSheet.create({
-	trailing: { alignItems: "center" },
-	stacked: { paddingTop: spacing.sm },
-});

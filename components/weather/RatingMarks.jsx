@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { radii, spacing, tones } from "../../constants/tokens";
+import { radii, tones } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Icon } from "../ui/Icon";
@@ -38,7 +38,7 @@ export function ActivityBadges({ badges }) {
 			<View key={key} style={[styles.activity, { backgroundColor: tones[rating].fill }]}>
 				<ActivityText>{label}</ActivityText>
 				<View style={styles.rating}>
-					<RatingIcon rating={rating} size={13} />
+					<RatingIcon rating={rating} size={12} />
 					<ActivityText color={tones[rating].text}>{RATINGS[rating].label}</ActivityText>
 				</View>
 			</View>
@@ -49,15 +49,20 @@ export function ActivityBadges({ badges }) {
 
 const styles = StyleSheet.create({
 	cell: { height: 30, alignItems: "center", justifyContent: "center", borderRadius: 10 },
-	activities: { flexDirection: "row", gap: spacing.xs },
+	activities: { flexDirection: "row", gap: 3 },
 	activity: {
-		flexGrow: 1,
-		minWidth: "21%",
+		flex: 1,
 		alignItems: "center",
 		gap: 1,
 		paddingVertical: 6,
 		borderRadius: radii.badge,
 	},
-	activityText: { letterSpacing: -0.3 },
-	rating: { flexDirection: "row", alignItems: "center", gap: 2 },
+	activityText: { letterSpacing: -0.45 },
+	rating: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "center",
+		columnGap: 2,
+	},
 });

@@ -24,7 +24,7 @@ const PROBLEMS = {
 		tone: "poor",
 		icon: "weather-cloudy-alert",
 		title: "The weather service did not answer",
-		message: "Your signal is fine. Try again in a few minutes.",
+		message: "Your signal is fine. Try again shortly.",
 		remedy: "retry",
 	},
 	quotaExceeded: {

@@ -10,7 +10,7 @@ import {
 	formatWind,
 } from "./weatherFormat";
 
-const MISSING_DATA_TEXT = "The forecast is missing the wind or rain needed to rate this.";
+const MISSING_DATA_TEXT = "Wind or rain data is missing.";
 
 /** Returns why an hour has its spray rating. */
 export function describeHourReason(reason, units) {

@@ -16,7 +16,7 @@ const DELAY_LABELS = {
 // `forecast` is a result of useCurrentForecast.
 
 /** Returns "now until 11 am", "7–11 am", "tomorrow 7–11 am" or "Thu 7–11 am". */
-export function formatWindowTime(window, { timeZone, today, nowMs }) {
+function formatWindowTime(window, { timeZone, today, nowMs }) {
 	if (window.startsAt <= nowMs) return `now until ${formatHour(window.endsAt, timeZone)}`;
 	const range = formatHourRange(window, timeZone);
 	if (window.date === today) return range;
@@ -59,7 +59,7 @@ export function describeSprayOutlook(forecast) {
 
 	const time = formatWindowTime(window, forecast);
 	const isGood = window.rating === "good";
-	const shortTitle = isGood ? `Spray ${time}` : `Spray with care ${time}`;
+	const shortTitle = isGood ? `Spray ${time}` : `With care: ${time}`;
 	if (forecast.isStale) {
 		const title = `${shortTitle}, as of ${formatAge(forecast.fetchedAt, forecast.nowMs)} ago`;
 		return { window, title, shortTitle, detail: "Check the wind before you start" };

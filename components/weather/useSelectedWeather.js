@@ -28,15 +28,14 @@ function useAutomaticRefresh(field, forecast, shouldPrompt) {
 	const periodCount = forecast
 		? Math.max(0, Math.floor((forecast.nowMs - forecast.fetchedAt) / FORECAST_REUSE_MS))
 		: 0;
-	const isOverdue = periodCount > 0;
 
 	useEffect(() => {
 		if (isEnabled && isOnline) dispatch(refreshForecast(id, { shouldPrompt }));
 	}, [dispatch, id, isEnabled, isOnline, lat, lon, shouldPrompt, syncStatus]);
 
 	useEffect(() => {
-		if (isEnabled && isOverdue) dispatch(refreshForecast(id));
-	}, [dispatch, id, isEnabled, isOverdue, periodCount]);
+		if (isEnabled && periodCount > 0) dispatch(refreshForecast(id));
+	}, [dispatch, id, isEnabled, periodCount]);
 
 	// Android reports a resume when its permission dialog closes, so a prompt here would loop.
 	useResumeEffect(() => dispatch(refreshForecast(id)), isEnabled);

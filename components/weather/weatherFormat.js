@@ -50,6 +50,7 @@ export function formatWindValue(windMph, units, limits = WIND_LIMITS) {
 }
 
 export function formatWind(windMph, units, limits) {
+	if (windMph === null) return MISSING_VALUE;
 	return `${formatWindValue(windMph, units, limits)} ${getUnitLabel("wind", units)}`;
 }
 

@@ -71,7 +71,7 @@ export function WeatherScreen({ navigation }) {
 				<DailyCard forecast={forecast} units={units} onOpenDay={setOpenDate} />
 				<View style={styles.footer}>
 					<AppText variant="secondary" isCentered>
-						This is advice. The product label and the wind in the field decide.
+						Always follow the label and check the wind.
 					</AppText>
 					<Attribution attribution={forecast.attribution} />
 				</View>
@@ -112,5 +112,5 @@ export function WeatherScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-	footer: { alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.xl },
+	footer: { alignItems: "center", gap: spacing.xs },
 });

@@ -35,6 +35,7 @@ export const weatherSlice = createSlice({
 		entryLoaded(state, { payload: { fieldId, entry } }) {
 			// A response can arrive while storage is being read.
 			state.entries[fieldId] ??= entry;
+			if (!state.entries[fieldId]) delete state.entryIndex[fieldId];
 		},
 		resultsReceived(state, { payload: { results, receivedAt } }) {
 			for (const { fieldId, failureReason, ...entry } of results) {

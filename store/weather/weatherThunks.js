@@ -41,6 +41,11 @@ function serializeError({ code = "unknown", reason = null }) {
 	return { code, reason };
 }
 
+// The absolute value covers a phone clock that was set back.
+function isWithinDuration(durationMs, instantMs, nowMs) {
+	return Math.abs(nowMs - instantMs) < durationMs;
+}
+
 /** The server reads a field's coordinates from its own copy, so a pending field goes first. */
 function pushPendingFields(fields) {
 	return async (dispatch) => {
@@ -67,7 +72,7 @@ function requestForecast(field, { isForced, shouldPrompt }) {
 			forecast &&
 			!selectForecastError(getState(), field.id) &&
 			isSameWeatherPoint(forecast.location, position ?? field) &&
-			getNowMs() - forecast.fetchedAt < FORECAST_REUSE_MS;
+			isWithinDuration(FORECAST_REUSE_MS, forecast.fetchedAt, getNowMs());
 		if (isReusable && !isForced) return;
 
 		await dispatch(pushPendingFields([field]));
@@ -110,8 +115,7 @@ export function refreshForecast(fieldId, { isForced = false, shouldPrompt = fals
 function findDueFields(state, { isForced, nowMs }) {
 	const isDue = (field) => {
 		const record = findIndexRecord(state.weather.entryIndex, field);
-		// The absolute value covers a phone clock that was set back.
-		return !record || Math.abs(nowMs - record.receivedAt) >= REFRESH_ALL_INTERVAL_MS;
+		return !record || !isWithinDuration(REFRESH_ALL_INTERVAL_MS, record.receivedAt, nowMs);
 	};
 	return selectActiveFields(state).filter(
 		(field) => hasLocation(field) && (isForced || isDue(field)),
