@@ -58,6 +58,7 @@ export const RebateCard = memo(function RebateCard({ summary, today }) {
 						label={getClaimActionLabel(summary)}
 						aria-label={`${getClaimActionLabel(summary)}: ${program.name}`}
 						onPress={() => navigation.navigate("ClaimEditor", params)}
+						style={styles.button}
 					/>
 				</View>
 			) : null}
@@ -84,7 +85,9 @@ export function RebateCardSkeleton({ cardCount }) {
 const styles = StyleSheet.create({
 	card: { padding: 0 },
 	body: { gap: spacing.md, padding: spacing.lg },
-	nextStep: { flexGrow: 1 },
+	// The text takes the spare width, so the button grows only when it wraps to its own line.
+	nextStep: { flexGrow: 1000 },
+	button: { flexGrow: 1 },
 	actionRow: {
 		flexDirection: "row",
 		flexWrap: "wrap",

@@ -45,7 +45,9 @@ export function describeThreshold(terms) {
 }
 
 export function describeProgramDates({ startDate, endDate }, today) {
-	return `${formatShortDate(startDate, today)} to ${formatShortDate(endDate, today)}`;
+	// No-break spaces keep each date on one line.
+	const formatDate = (date) => formatShortDate(date, today).replaceAll(" ", "\u00a0");
+	return `${formatDate(startDate)} to ${formatDate(endDate)}`;
 }
 
 export function describeDaysLeft(daysLeft) {

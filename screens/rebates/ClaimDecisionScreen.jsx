@@ -16,6 +16,7 @@ import { TextField } from "../../components/ui/TextField";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { callServer } from "../../store/serverActions";
 import { createDecimalInputSchema } from "../../utils/inputSchemas";
 import { formatMoney, formatNumber } from "../../utils/numberFormat";
@@ -53,6 +54,8 @@ export function ClaimDecisionScreen({ navigation, route }) {
 	const { title, buttonVariant, noteHint } = DECISION_FORMS[decision];
 	const dispatch = useDispatch();
 	const showToast = useToast();
+	// The keyboard leaves a small phone no room for both the amount card and the inputs.
+	const isKeyboardVisible = useIsKeyboardVisible();
 	const { control, handleSubmit, formState } = useForm({
 		resolver: valibotResolver(createDecisionSchema(claim, decision)),
 		mode: "onTouched",
@@ -85,12 +88,14 @@ export function ClaimDecisionScreen({ navigation, route }) {
 		<Screen footer={footer}>
 			<ScreenHeader title={title} leading="close" />
 			<ScrollPage>
-				<FigureHero
-					label="Amount claimed"
-					figure={formatMoney(claim.amountEstimated)}
-					title={claim.businessName}
-					caption={`${describeReward(claim.terms)} on ${formatProgress(claim.terms, claim.progress)}`}
-				/>
+				{isKeyboardVisible ? null : (
+					<FigureHero
+						label="Amount claimed"
+						figure={formatMoney(claim.amountEstimated)}
+						title={claim.businessName}
+						caption={`${describeReward(claim.terms)} on ${formatProgress(claim.terms, claim.progress)}`}
+					/>
+				)}
 				<FormCard>
 					{decision === "approved" ? (
 						<TextField

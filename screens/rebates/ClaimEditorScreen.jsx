@@ -22,6 +22,7 @@ import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
 import { useCollections } from "../../hooks/useCollections";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { useNow, useToday } from "../../hooks/useNow";
 import { selectInvoices } from "../../store/purchases/purchaseSelectors";
 import { REBATE_COLLECTIONS, selectRebateSummary } from "../../store/rebates/rebateSelectors";
@@ -37,6 +38,8 @@ export function ClaimEditorScreen({ navigation, route }) {
 	const dispatch = useDispatch();
 	const confirm = useConfirm();
 	const showToast = useToast();
+	// The keyboard leaves a small phone no room for both the amount card and the inputs.
+	const isKeyboardVisible = useIsKeyboardVisible();
 	const source = useCollections(REBATE_COLLECTIONS);
 	const nowMs = useNow();
 	const today = useToday();
@@ -93,7 +96,7 @@ export function ClaimEditorScreen({ navigation, route }) {
 	);
 	const header = (
 		<>
-			<RebateHero summary={summary} />
+			{isKeyboardVisible ? null : <RebateHero summary={summary} />}
 			<RejectionBanner claim={claim} />
 			{summary.canSubmit ? null : <Banner tone="info" message={describeNextStep(summary, today)} />}
 			<FormCard>
@@ -102,7 +105,7 @@ export function ClaimEditorScreen({ navigation, route }) {
 					control={control}
 					name="note"
 					label="Note to your supplier (optional)"
-					hint="The invoices below are attached for you."
+					hint="The invoices below are attached."
 				/>
 			</FormCard>
 		</>

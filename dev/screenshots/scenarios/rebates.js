@@ -38,6 +38,7 @@ function buildProgramInvoice(growerId, program, { line, ...overrides }) {
 	return buildInvoice(growerId, {
 		billedName: LONG_BUSINESS_NAME,
 		issueDate: addCalendarDays(getRebateDate(Date.now()), -40),
+		dueDate: addCalendarDays(getRebateDate(Date.now()), 20),
 		lines: [buildInvoiceLine({ productId: program.productIds[0], ...line })],
 		...overrides,
 	});
