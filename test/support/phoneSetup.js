@@ -13,6 +13,8 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
+// Test phones use the fake in dev/fakes; notificationService has its own test.
+jest.mock("expo-notifications", () => ({ setNotificationHandler() {} }));
 jest.mock("@gorhom/bottom-sheet", () => ({
 	__esModule: true,
 	...require("@gorhom/bottom-sheet/mock"),
@@ -41,9 +43,8 @@ afterEach(() => {
 	if (messages.length > 0) throw new Error(`console.error was called:\n${messages.join("\n\n")}`);
 });
 
-// react-native-drawer-layout and expo-notifications print these on import.
+// react-native-drawer-layout triggers this deprecation warning on import.
 const printWarning = console.warn;
 console.warn = (message, ...args) => {
-	if (!/^(InteractionManager has been deprecated|expo-notifications: Android Push)/.test(message))
-		printWarning(message, ...args);
+	if (!/^InteractionManager has been deprecated/.test(message)) printWarning(message, ...args);
 };
