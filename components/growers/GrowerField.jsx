@@ -48,7 +48,7 @@ export function GrowerField({ control, name, label }) {
 			{isOpen ? (
 				<GrowerPickerSheet
 					title="Choose a grower"
-					subtitle="Check the e-mail and phone: anyone can sign up under any business name."
+					subtitle="Anyone can use a business name, so check the e-mail and phone."
 					selectedIds={selectedIds}
 					onSelect={selectGrower}
 					onClose={() => setIsOpen(false)}

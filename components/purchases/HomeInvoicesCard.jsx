@@ -80,15 +80,15 @@ const styles = StyleSheet.create({
 	// The touch target of "See all" supplies the space around the header.
 	card: { paddingTop: spacing.xs },
 	header: { marginBottom: -spacing.xs },
-	row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: 10 },
-	texts: { flexGrow: 1, flexBasis: 84, gap: 1 },
-	figures: {
-		flexShrink: 1,
+	// The figures move under a number that leaves them no room.
+	row: {
 		flexDirection: "row",
-		flexWrap: "wrap-reverse",
+		flexWrap: "wrap",
 		alignItems: "center",
-		justifyContent: "flex-end",
-		columnGap: spacing.sm,
+		gap: spacing.xs,
+		paddingVertical: 10,
 	},
+	texts: { flexShrink: 1, gap: 1 },
+	figures: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginLeft: "auto" },
 	total: { minWidth: 84, textAlign: "right" },
 });

@@ -13,7 +13,9 @@ export function InvoiceSummaryCard({ invoice, today }) {
 		<Card style={styles.card}>
 			<View style={styles.figure}>
 				<View style={styles.statusRow}>
-					<AppText variant="overline">Invoice total</AppText>
+					<AppText variant="heading" style={styles.number}>
+						{invoice.number}
+					</AppText>
 					<InvoiceStatusBadge invoice={invoice} today={today} />
 				</View>
 				<InvoiceTotal invoice={invoice} variant="figure" numberOfLines={1} adjustsFontSizeToFit />
@@ -40,7 +42,8 @@ function Fact({ label, value }) {
 const styles = StyleSheet.create({
 	card: { gap: spacing.sm },
 	figure: { marginBottom: spacing.xs },
-	statusRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+	statusRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+	number: { flex: 1 },
 	fact: {
 		flexGrow: 1,
 		gap: 1,

@@ -26,7 +26,7 @@ export function InvoiceDetailScreen({ route }) {
 	);
 	return (
 		<Screen footer={invoice ? footer : null}>
-			<ScreenHeader title={invoice?.number ?? "Invoice"} subtitle={invoice?.billedName} />
+			<ScreenHeader title="Invoice" />
 			<InvoicePage source={source} invoice={invoice} />
 		</Screen>
 	);

@@ -26,7 +26,7 @@ export function StaffInvoiceDetailScreen({ route }) {
 	);
 	return (
 		<Screen footer={hasActions || sharing.errorMessage ? footer : null}>
-			<ScreenHeader title={invoice?.number ?? "Invoice"} subtitle={invoice?.billedName}>
+			<ScreenHeader title="Invoice">
 				{invoice ? (
 					<IconButton
 						icon="export-variant"

@@ -206,6 +206,26 @@ describe("the grower picker", () => {
 });
 
 describe("the invoice list", () => {
+	test("finds a match beyond the first page with Load more", async () => {
+		const billedName = grower.businessName;
+		const invoices = Array.from({ length: 31 }, (unused, index) =>
+			buildInvoice(grower.uid, { billedName, createdAt: index + 2 }),
+		);
+		const oldestInvoice = buildInvoice(grower.uid, {
+			billedName: `${billedName} East`,
+			number,
+			createdAt: 1,
+		});
+		await admin.writeRecords("invoices", [...invoices, oldestInvoice]);
+		await openStaffInvoices();
+		await typeInto("Search number or business", `${billedName} East`);
+		await screen.findByText("No match so far");
+
+		await press("Load more");
+
+		expect(await screen.findByText(number)).toBeOnTheScreen();
+	});
+
 	async function openStoredInvoice() {
 		await admin.writeRecords("invoices", [buildInvoice(grower.uid, { number })]);
 		await openStaffInvoices();
