@@ -1,4 +1,4 @@
-import { formatPhoneNumber, phoneCodeSchema } from "@levee/domain";
+import { formatPhoneNumber, PHONE_CODE_LIFETIME_MINUTES, phoneCodeSchema } from "@levee/domain";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useServices } from "../../hooks/useServices";
 import { ErrorBanner } from "../ui/ErrorBanner";
@@ -38,7 +38,7 @@ export function PhoneCodeStep({ phone, resendAt, resend, onVerified, onBack }) {
 	return (
 		<AuthPage
 			title="Enter your code"
-			subtitle={`We texted it to ${formatPhoneNumber(phone)}. It works for 10 minutes.`}
+			subtitle={`We texted it to ${formatPhoneNumber(phone)}.\nIt works for ${PHONE_CODE_LIFETIME_MINUTES} minutes.`}
 			onBack={onBack}
 			footer={<SubmitButton form={form} label="Verify" variant="accent" />}
 		>

@@ -5,7 +5,7 @@ import { ErrorBanner } from "../ui/ErrorBanner";
 export function SubmitButton({ form, ...buttonProps }) {
 	return (
 		<>
-			<ErrorBanner message={form.errorMessage} onRetry={form.submit} />
+			<ErrorBanner message={form.errorMessage} onRetry={form.canRetry ? form.submit : undefined} />
 			<Button isBusy={form.isRunning} onPress={form.submit} {...buttonProps} />
 		</>
 	);

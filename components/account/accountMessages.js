@@ -2,19 +2,28 @@ import { MINUTE_MS, SECOND_MS } from "@levee/domain";
 import { WRONG_CREDENTIAL_CODES } from "../../services/firebase/authService";
 import { formatCount } from "../../utils/numberFormat";
 
-/** The words for a failure that no single input caused, by `reason` or `code`. */
-export const ACCOUNT_MESSAGES = {
-	"too-many-requests": "Too many tries. Wait a few minutes and try again.",
+// The failures that a retry cannot fix.
+const FINAL_MESSAGES = {
 	"user-disabled": "This account is turned off. Ask your supplier about it.",
 	"requires-recent-login": "For your security, sign out, sign in again, and then repeat this.",
 	accountDeleted: "This account is being deleted. Sign in to finish deleting it.",
 	accountInactive: "This account is being deleted.",
 	smsUnavailable: "Phone codes are not available. Use your e-mail address and password.",
-	smsFailed: "The text could not be sent. Try again in 30 seconds.",
 	dailySendLimit: "Levee cannot send more codes today. Use your e-mail address and password.",
 	proofExpired: "Your phone code has run out. Go back and get a new one.",
 	phoneInUse: "That number already signs in to another Levee account.",
 };
+
+/** The words for a failure that no single input caused, by `reason` or `code`. */
+export const ACCOUNT_MESSAGES = {
+	...FINAL_MESSAGES,
+	"too-many-requests": "Too many tries. Wait a few minutes and try again.",
+	smsFailed: "The text could not be sent. Try again in half a minute.",
+};
+
+export function isRetryable({ reason, code }) {
+	return !(reason in FINAL_MESSAGES || code in FINAL_MESSAGES);
+}
 
 // Each function below returns `{ name, message }` for a failure that belongs beside an input.
 

@@ -1,8 +1,9 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useAction } from "../../hooks/useAction";
 import { playErrorHaptic } from "../../utils/haptics";
-import { ACCOUNT_MESSAGES } from "./accountMessages";
+import { ACCOUNT_MESSAGES, isRetryable } from "./accountMessages";
 
 /**
  * A form that passes the output of `schema` to `onSubmit`. A failure for which
@@ -16,10 +17,12 @@ export function useAccountForm({ schema, defaultValues, onSubmit, findInputError
 		mode: "onTouched",
 	});
 
+	const [canRetry, setCanRetry] = useState(true);
 	const { run, isRunning, errorMessage } = useAction(async (values) => {
 		try {
 			await onSubmit(values);
 		} catch (error) {
+			setCanRetry(isRetryable(error));
 			const inputError = findInputError?.(error);
 			if (!inputError) throw error;
 			playErrorHaptic();
@@ -36,5 +39,6 @@ export function useAccountForm({ schema, defaultValues, onSubmit, findInputError
 		submit: () => handleSubmit((values) => run(values))(),
 		isRunning,
 		errorMessage,
+		canRetry,
 	};
 }

@@ -43,6 +43,13 @@ async function deleteOwnedRecords(db, collectionName, uid) {
 	}
 }
 
+// Never pass the profile's number: anyone can type one there, and would so reset its send limits.
+async function deletePhoneCode(context, verifiedPhone) {
+	// Without a gateway there are no codes, and no key to find one by.
+	if (!verifiedPhone || !context.getSmsGateway()) return;
+	await createPhoneCodeStore(context).deleteCode(verifiedPhone);
+}
+
 /** Every step can be repeated, and the sign-in goes last, so the owner can retry after a failure. */
 export async function deleteAccount(context, uid) {
 	const { auth, db } = context;
@@ -51,8 +58,7 @@ export async function deleteAccount(context, uid) {
 	await Promise.all(Object.keys(OWNER_KEYS).map((name) => deleteOwnedRecords(db, name, uid)));
 
 	const user = await ignoreUnknownUser(auth.getUser(uid));
-	// Not the profile's number: anyone can type one there, which would reset that number's limits.
-	if (user?.phoneNumber) await createPhoneCodeStore(context).deleteCode(user.phoneNumber);
+	await deletePhoneCode(context, user?.phoneNumber);
 	// completeSignUp reads this claim, which stands in for `deletionStartedAt` once the profile is gone.
 	await ignoreUnknownUser(auth.setCustomUserClaims(uid, { isDeleted: true }));
 	await profileRef.delete();

@@ -5,13 +5,14 @@ import {
 	HOUR_MS,
 	MINUTE_MS,
 	PHONE_CODE_LENGTH,
+	PHONE_CODE_LIFETIME_MINUTES,
 	SECOND_MS,
 } from "@levee/domain";
 import { Timestamp } from "firebase-admin/firestore";
 import { createHmac, randomBytes, randomInt, timingSafeEqual } from "node:crypto";
 import { createRefusal } from "../callable.js";
 
-export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const CODE_LIFETIME_MS = PHONE_CODE_LIFETIME_MINUTES * MINUTE_MS;
 export const RESEND_DELAY_MS = 30 * SECOND_MS;
 const PROOF_LIFETIME_MS = 30 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;

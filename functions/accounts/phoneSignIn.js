@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "@levee/domain";
+import { PHONE_CODE_LIFETIME_MINUTES, SECOND_MS } from "@levee/domain";
 import * as logger from "firebase-functions/logger";
 import { parsePhoneNumberFromString } from "libphonenumber-js";
 import { assertAccountActive, createRefusal } from "../callable.js";
@@ -17,7 +17,7 @@ async function sendCode(smsGateway, phone, code) {
 	const outcome = await smsGateway
 		.sendText({
 			to: phone,
-			body: `${code} is your Levee code. It expires in ${CODE_LIFETIME_MS / MINUTE_MS} minutes. Do not share it.`,
+			body: `${code} is your Levee code. It expires in ${PHONE_CODE_LIFETIME_MINUTES} minutes. Do not share it.`,
 			validitySeconds: CODE_LIFETIME_MS / SECOND_MS,
 		})
 		.catch((error) => {

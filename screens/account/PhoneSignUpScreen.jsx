@@ -27,19 +27,19 @@ export function PhoneSignUpScreen({ navigation, route }) {
 
 	return (
 		<AuthPage
-			title="Create your account"
-			subtitle={`${formatPhoneNumber(phone)} is verified, and does not sign in to an account yet.`}
+			title="Number verified"
+			subtitle={`${formatPhoneNumber(phone)} does not sign in to an account yet. Add it to yours, or start a new one.`}
 			onBack={() => navigation.goBack()}
 			footer={<SubmitButton form={form} label="Create account" variant="accent" />}
 		>
-			<FormCard>
-				<NameFields form={form} />
-			</FormCard>
 			<Button
 				label="I already have an account"
 				variant="onDark"
 				onPress={() => navigation.navigate("LinkPhone", route.params)}
 			/>
+			<FormCard title="New to Levee">
+				<NameFields form={form} />
+			</FormCard>
 			<TextButton
 				label="What Levee keeps about you"
 				color={colors.onDark}

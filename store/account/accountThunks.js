@@ -27,6 +27,13 @@ function assertOnline(state, actionName) {
 	}
 }
 
+function recordFailure(error) {
+	return (dispatch, getState) => {
+		// Screens show being offline separately, and a stored failure would outlast the reconnection.
+		dispatch(profileFailed(selectIsOnline(getState()) ? (error.code ?? "unknown") : null));
+	};
+}
+
 async function readRoleClaim(auth, profileRole) {
 	const roleClaim = await auth.getRoleClaim({ shouldRefresh: false });
 	return roleClaim === profileRole ? roleClaim : auth.getRoleClaim({ shouldRefresh: true });
@@ -70,7 +77,7 @@ export function syncProfile() {
 			try {
 				if (!tasks.isStopped()) await dispatch(exchangeProfile());
 			} catch (error) {
-				dispatch(profileFailed(error.code ?? "unknown"));
+				dispatch(recordFailure(error));
 			}
 		});
 }
@@ -82,7 +89,7 @@ export function refreshProfile() {
 			dispatch(signInDetailsReceived(await auth.getSignInDetails({ shouldRefresh: true })));
 			await dispatch(syncProfile());
 		} catch (error) {
-			dispatch(profileFailed(error.code));
+			dispatch(recordFailure(error));
 		}
 	};
 }

@@ -3,6 +3,7 @@ const PHONE_SEPARATORS = /[\s().\-/\u200e\u200f\u2010-\u2015\u202a-\u202e\u2066-
 const NORTH_AMERICAN_NUMBER = /^(?:\+?1)?([2-9]\d{2}[2-9]\d{6})$/;
 
 export const PHONE_CODE_LENGTH = 6;
+export const PHONE_CODE_LIFETIME_MINUTES = 10;
 const SEPARATE_CODE = new RegExp(`\\b\\d{${PHONE_CODE_LENGTH}}\\b`);
 
 /** Returns the E.164 form of a typed North American number, or null. */

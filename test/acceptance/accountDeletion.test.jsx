@@ -1,0 +1,103 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { buildInvoice } from "../../dev/fixtures/purchaseFixtures.js";
+import {
+	addPendingFarm,
+	failRequests,
+	findSignInScreen,
+	findStoredKeys,
+	getReminderIds,
+} from "../support/accountActions";
+import { admin } from "../support/admin";
+import { launchOnFarms } from "../support/farmActions";
+import { answerDialog, openDrawerItem, press } from "../support/userActions";
+
+const findFarms = ({ uid }) => admin.findRecords("farms", "ownerId", uid);
+
+async function startDeletion(answer = "Delete everything") {
+	await openDrawerItem("Profile");
+	await press("Delete account");
+	await press("Delete my account");
+	await answerDialog(answer);
+}
+
+/** Launches the account's second phone with a pending farm, and leaves it offline. */
+async function launchSecondPhone() {
+	const { account, phone } = await launchOnFarms();
+	await addPendingFarm(phone, "River Place");
+	return { account, phone };
+}
+
+/** Deletes the account from another phone, by the request that it would send. */
+async function deleteElsewhere(phone) {
+	phone.isOnline = true;
+	await phone.services.callFunction("deleteAccount");
+	phone.isOnline = false;
+}
+
+test("leaves nothing of the grower's on the phone", async () => {
+	const { account, phone } = await launchOnFarms({ fieldValues: [{}] });
+	await admin.writeRecords("invoices", [buildInvoice(account.uid)]);
+	await phone.resume();
+	await waitFor(() => expect(getReminderIds(phone)).not.toEqual([]));
+
+	await startDeletion();
+	await screen.findByText("Your account has been deleted");
+
+	expect(findStoredKeys(phone, account.uid)).toEqual([]);
+	expect(getReminderIds(phone)).toEqual([]);
+});
+
+test("deletes nothing when the confirmation is declined", async () => {
+	const { phone } = await launchOnFarms();
+
+	await startDeletion("Keep my account");
+
+	expect(phone.requestUrls.filter((url) => url.includes("deleteAccount"))).toEqual([]);
+});
+
+test("completes on Retry after a failure", async () => {
+	const { account, phone } = await launchOnFarms();
+	failRequests(phone, "deleteAccount");
+	await startDeletion();
+	await screen.findByText(/^Levee could not be reached/);
+
+	phone.interceptRequest = null;
+	await press("Retry");
+	await findSignInScreen();
+
+	expect(await findFarms(account)).toEqual([]);
+});
+
+test("a second phone finishes a deletion that stopped partway", async () => {
+	const { account, phone } = await launchSecondPhone();
+	await admin.updateRecord("users", account.uid, { deletionStartedAt: 1 });
+
+	await phone.setOnline(true);
+	await screen.findByText("Your account has been deleted");
+
+	expect(await findFarms(account)).toEqual([]);
+	expect(findStoredKeys(phone, account.uid)).toEqual([]);
+});
+
+test("a second phone that reconnects recreates nothing, and clears its copy", async () => {
+	const { account, phone } = await launchSecondPhone();
+	await deleteElsewhere(phone);
+
+	await phone.setOnline(true);
+	await findSignInScreen();
+
+	await waitFor(() => expect(findStoredKeys(phone, account.uid)).toEqual([]));
+	expect(await findFarms(account)).toEqual([]);
+});
+
+test("a second phone that Firebase signs out at launch clears its copy", async () => {
+	const { account, phone } = await launchSecondPhone();
+	await deleteElsewhere(phone);
+	await phone.quit();
+
+	phone.isOnline = true;
+	await phone.launch();
+	await findSignInScreen();
+
+	await waitFor(() => expect(findStoredKeys(phone, account.uid)).toEqual([]));
+});

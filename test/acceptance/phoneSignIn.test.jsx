@@ -1,0 +1,157 @@
+import { screen } from "@testing-library/react-native";
+import { createUniquePhone } from "../../dev/fixtures/accountFixtures.js";
+import {
+	failRequests,
+	findTabs,
+	launchSignedOut,
+	requestCode,
+	signIn,
+	verifyPhone,
+} from "../support/accountActions";
+import { admin } from "../support/admin";
+import { openDrawerItem, press, typeInto } from "../support/userActions";
+
+async function openPhoneSignIn() {
+	const phone = await launchSignedOut();
+	await press("Use a phone code");
+	return phone;
+}
+
+async function createPhoneAccount() {
+	const phoneNumber = createUniquePhone();
+	return { phoneNumber, ...(await admin.createAccount({ verifiedPhone: phoneNumber })) };
+}
+
+async function signUpByPhone(phoneNumber) {
+	await openPhoneSignIn();
+	await verifyPhone(phoneNumber);
+	await typeInto("Your name", "Test Grower");
+	await typeInto("Farm business name", "Test Farms");
+	await press("Create account");
+	await findTabs();
+}
+
+async function findUids(phoneNumber) {
+	const { users = [] } = await admin.callAuthEmulator("accounts:lookup", {
+		phoneNumber: [phoneNumber],
+	});
+	return users.map((user) => user.localId);
+}
+
+test("a pasted message signs in to the account of a verified number", async () => {
+	const { phoneNumber, email } = await createPhoneAccount();
+	await openPhoneSignIn();
+
+	await typeInto("6-digit code", `${await requestCode(phoneNumber)} is your Levee code.`);
+	await openDrawerItem("Profile");
+
+	expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+test("a wrong code gets a message, and the next one typed replaces it", async () => {
+	const { phoneNumber } = await createPhoneAccount();
+	await openPhoneSignIn();
+	const code = await requestCode(phoneNumber);
+	const wrongCode = code === "000000" ? "111111" : "000000";
+
+	await typeInto("6-digit code", wrongCode);
+	await screen.findByText(/^That code is not right/);
+	await typeInto("6-digit code", wrongCode + code);
+
+	expect(await findTabs()).toBeOnTheScreen();
+});
+
+test("Retry signs in when the connection was lost after the code was used", async () => {
+	const { phoneNumber } = await createPhoneAccount();
+	const phone = await openPhoneSignIn();
+	failRequests(phone, "signInWithCustomToken");
+	await verifyPhone(phoneNumber);
+	await screen.findByText(/^Levee could not be reached/);
+
+	phone.interceptRequest = null;
+	await press("Retry");
+
+	expect(await findTabs()).toBeOnTheScreen();
+});
+
+test("offers a new code only after the countdown", async () => {
+	const phone = await openPhoneSignIn();
+	await requestCode(createUniquePhone());
+	expect(screen.getByText(/^You can get a new code in \d+ s$/)).toBeOnTheScreen();
+
+	phone.settings.clockOffsetMs = 30_000;
+
+	expect(await screen.findByRole("button", { name: "Send a new code" })).toBeOnTheScreen();
+});
+
+test("shows the server's refusal of a new code on the code step", async () => {
+	const phone = await openPhoneSignIn();
+	await requestCode(createUniquePhone());
+	phone.settings.clockOffsetMs = 30_000;
+
+	await press("Send a new code");
+
+	expect(await screen.findByText(/^Wait \d+ seconds? before asking/)).toBeOnTheScreen();
+});
+
+test("a Canadian number gets a message beside the input", async () => {
+	await openPhoneSignIn();
+
+	await typeInto("Phone number", "(416) 555-0142");
+	await press("Text me a code");
+
+	expect(await screen.findByText(/^Codes can be sent only to/)).toBeOnTheScreen();
+});
+
+test("says that phone codes are unavailable when no gateway is configured", async () => {
+	const phone = await openPhoneSignIn();
+	const error = { status: "FAILED_PRECONDITION", details: { reason: "smsUnavailable" } };
+	phone.interceptRequest = () => Response.json({ error }, { status: 400 });
+
+	await typeInto("Phone number", createUniquePhone());
+	await press("Text me a code");
+
+	expect(await screen.findByText(/^Phone codes are not available/)).toBeOnTheScreen();
+	expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+});
+
+test("an unknown number continues to sign-up", async () => {
+	const phoneNumber = createUniquePhone();
+
+	await signUpByPhone(phoneNumber);
+
+	const [uid] = await findUids(phoneNumber);
+	expect(await admin.getRecord("users", uid)).toMatchObject({
+		role: "grower",
+		phone: phoneNumber,
+		email: null,
+	});
+});
+
+test("I already have an account adds the number to that account", async () => {
+	const account = await admin.createAccount();
+	const phoneNumber = createUniquePhone();
+	await openPhoneSignIn();
+	await verifyPhone(phoneNumber);
+
+	await press("I already have an account");
+	await signIn(account, "Sign in and add number");
+	await findTabs();
+
+	expect(await findUids(phoneNumber)).toEqual([account.uid]);
+});
+
+test("an account made by phone can add an e-mail address", async () => {
+	const phoneNumber = createUniquePhone();
+	const email = `${phoneNumber.slice(1)}@example.com`;
+	await signUpByPhone(phoneNumber);
+
+	await openDrawerItem("Profile");
+	await press(/^Add an e-mail address/);
+	await typeInto("E-mail address", email);
+	await typeInto("Choose a password", "new-password-2");
+	await press("Add e-mail address");
+	await screen.findByText("E-mail address added");
+
+	expect(await admin.findRecords("users", "email", email)).toMatchObject([{ phone: phoneNumber }]);
+});
