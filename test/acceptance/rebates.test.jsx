@@ -110,7 +110,7 @@ describe("a program", () => {
 
 		await press(new RegExp(rebate.invoice.number));
 
-		expect(await screen.findByRole("heading", { name: rebate.invoice.number })).toBeOnTheScreen();
+		expect(await screen.findByText("100 gal × $52.00")).toBeOnTheScreen();
 	});
 
 	test("says why a line in another unit is not counted", async () => {
