@@ -1,7 +1,7 @@
 import { getContractSymbol, listContractMonths } from "@levee/domain";
 import { useEffect } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { Platform } from "react-native";
+import { SIGNED_NUMBER_KEYBOARD } from "../../constants/keyboards";
 import { DateField } from "../ui/DateField";
 import { FormCard } from "../ui/FormCard";
 import { InputFrame } from "../ui/InputFrame";
@@ -12,8 +12,6 @@ import { formatContractMonth } from "./marketFormat";
 
 // The exchange lists seven months at a time.
 const LISTED_CONTRACT_COUNT = 7;
-// The decimal pad has no minus sign.
-const SIGNED_NUMBER_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 const TIMING_OPTIONS = [
 	{ value: "now", label: "Just now" },
 	{ value: "earlier", label: "Earlier" },
