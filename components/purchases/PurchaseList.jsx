@@ -4,9 +4,12 @@ import { useCallback, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 import { useCollections } from "../../hooks/useCollections";
 import { useToday } from "../../hooks/useNow";
-import { selectProducts } from "../../store/products/productSelectors";
 import { filterInvoices } from "../../store/purchases/invoiceFilter";
-import { selectInvoices, selectInvoiceYears } from "../../store/purchases/purchaseSelectors";
+import {
+	selectInvoiceIndex,
+	selectInvoices,
+	selectInvoiceYears,
+} from "../../store/purchases/purchaseSelectors";
 import { EmptyState } from "../ui/EmptyState";
 import { ListPage } from "../ui/ListPage";
 import { BalanceCard } from "./BalanceCard";
@@ -24,14 +27,14 @@ export function PurchaseList() {
 	useCollections(["products"]);
 	const invoices = useSelector(selectInvoices);
 	const years = useSelector(selectInvoiceYears);
-	const products = useSelector(selectProducts);
+	const invoiceIndex = useSelector(selectInvoiceIndex);
 	const today = useToday();
 	const [filters, setFilters] = useState(NO_FILTERS);
 
 	const balanceSummary = useMemo(() => summarizeBalance(invoices, today), [invoices, today]);
 	const matches = useMemo(
-		() => filterInvoices(invoices, filters, { products, today }),
-		[invoices, filters, products, today],
+		() => filterInvoices(invoiceIndex, filters, today),
+		[invoiceIndex, filters, today],
 	);
 	const openInvoice = useCallback(
 		(invoiceId) => navigation.navigate("InvoiceDetail", { invoiceId }),

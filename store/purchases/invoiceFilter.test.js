@@ -1,5 +1,5 @@
 import { buildInvoice, buildInvoiceLine, buildProduct } from "../../dev/fixtures/purchaseFixtures";
-import { filterInvoices } from "./invoiceFilter";
+import { createInvoiceIndex, filterInvoices } from "./invoiceFilter";
 
 const PRODUCT = buildProduct({ name: "Renamed Fungicide" });
 const INVOICES = [
@@ -27,10 +27,7 @@ const INVOICES = [
 
 function findNumbers(filters) {
 	const allFilters = { year: null, status: null, searchText: "", ...filters };
-	const matches = filterInvoices(INVOICES, allFilters, {
-		products: [PRODUCT],
-		today: "2027-06-08",
-	});
+	const matches = filterInvoices(createInvoiceIndex(INVOICES, [PRODUCT]), allFilters, "2027-06-08");
 	return matches.map((invoice) => invoice.number);
 }
 

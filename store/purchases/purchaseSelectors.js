@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { selectRecords } from "../records/recordsSelectors";
+import { createInvoiceIndex } from "./invoiceFilter";
 
 function compareNewestFirst(first, second) {
 	if (first.issueDate === second.issueDate) return second.createdAt - first.createdAt;
@@ -16,3 +17,9 @@ export const selectInvoices = createSelector(
 export const selectInvoiceYears = createSelector([selectInvoices], (invoices) => [
 	...new Set(invoices.map((invoice) => invoice.issueDate.slice(0, 4))),
 ]);
+
+/** Returns the index that filterInvoices searches, newest first. */
+export const selectInvoiceIndex = createSelector(
+	[selectInvoices, (state) => selectRecords(state, "products")],
+	createInvoiceIndex,
+);
