@@ -10,6 +10,7 @@ import { createFakeNotifications } from "../../dev/fakes/fakeNotifications.js";
 import { createDeviceServices } from "../../services/device/createDeviceServices";
 import { createFirebaseServices } from "../../services/firebase/createFirebaseServices";
 import { createPhoneFirebaseClients } from "../../services/firebase/createPhoneFirebaseClients";
+import { addIndexCheck } from "./indexCheck";
 import { createMemoryStorage } from "./memoryStorage";
 
 const openPhones = new Set();
@@ -62,9 +63,11 @@ export function createTestPhone({ settings = {}, serviceOverrides = {}, suite = 
 		app = initializeApp(getEmulatorOptions(suite), appName);
 		const clients = createPhoneFirebaseClients(app, phone.storage);
 		connectEmulators(clients, suite);
+		const firebase = createFirebaseServices(clients);
 		return {
 			...createDeviceServices(),
-			...createFirebaseServices(clients),
+			...firebase,
+			database: addIndexCheck(firebase.database),
 			storage: phone.storage,
 			network,
 			location: createFakeLocation(settings),
