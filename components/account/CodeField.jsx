@@ -47,7 +47,6 @@ export function CodeField({ form }) {
 					aria-label={LABEL}
 					value={value}
 					autoFocus
-					caretHidden
 					inputMode="numeric"
 					autoComplete="one-time-code"
 					onChangeText={handleChangeText}
@@ -69,6 +68,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: 0,
 		borderRadius: radii.badge,
 	},
-	// iOS sends no touches to a view whose opacity is 0.01 or less.
+	// iOS sends no touches to a view whose opacity is 0.01 or less. The opacity also hides the
+	// caret, because `caretHidden` would remove Android's paste menu.
 	input: { opacity: 0.011 },
 });

@@ -18,7 +18,7 @@ export function SignInMethodsCard() {
 	const navigation = useNavigation();
 	const { email, isEmailVerified, verifiedPhone } = useSelector(selectSignInDetails);
 	const needsVerification = Boolean(email) && !isEmailVerified;
-	const emailStatus = isEmailVerified ? "Verified e-mail address" : "Not verified yet";
+	const emailStatus = isEmailVerified ? "Verified e-mail" : "Unverified e-mail";
 
 	return (
 		<RowCard
@@ -31,14 +31,16 @@ export function SignInMethodsCard() {
 		>
 			<ListRow
 				leading={<MethodIcon icon="email" isVerified={Boolean(email) && isEmailVerified} />}
-				title={email ?? "Add an e-mail address"}
-				subtitle={email ? emailStatus : "A second way in, if you lose your phone"}
+				title={email ? emailStatus : "Add an e-mail address"}
+				subtitle={email ?? "A second way in, if you lose your phone"}
 				onPress={() => navigation.navigate(email ? "ChangeEmail" : "AddEmail")}
 			/>
 			<ListRow
 				leading={<MethodIcon icon="message" isVerified={Boolean(verifiedPhone)} />}
-				title={verifiedPhone ? formatPhoneNumber(verifiedPhone) : "Verify your phone"}
-				subtitle={verifiedPhone ? "Verified for sign-in codes" : "To sign in with a texted code"}
+				title={verifiedPhone ? "Verified phone" : "Verify your phone"}
+				subtitle={
+					verifiedPhone ? formatPhoneNumber(verifiedPhone) : "To sign in with a texted code"
+				}
 				onPress={() => navigation.navigate("VerifyPhone")}
 			/>
 		</RowCard>
@@ -61,7 +63,7 @@ function VerificationBanner() {
 	return (
 		<Banner
 			tone={errorMessage ? "poor" : "caution"}
-			message={errorMessage ?? "Open the link we e-mailed you, so your supplier knows it is you."}
+			message={errorMessage ?? "Open the link we sent to verify your address."}
 			actionLabel={isRunning ? "Sending…" : "Resend"}
 			onAction={run}
 		/>

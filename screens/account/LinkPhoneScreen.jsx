@@ -29,7 +29,7 @@ export function LinkPhoneScreen({ navigation, route }) {
 	return (
 		<AuthPage
 			title="Add your number"
-			subtitle={`Sign in once with your password. From then on, a code texted to ${formatPhoneNumber(route.params.phone)} opens the same account.`}
+			subtitle={`${formatPhoneNumber(route.params.phone)} will open your account once you sign in with your password here.`}
 			onBack={() => navigation.goBack()}
 			footer={<SubmitButton form={form} label="Sign in and add number" variant="accent" />}
 		>

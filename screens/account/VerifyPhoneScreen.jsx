@@ -23,7 +23,7 @@ export function VerifyPhoneScreen({ navigation }) {
 			title={verifiedPhone ? "Change your sign-in number" : "Verify your phone"}
 			subtitle={
 				verifiedPhone
-					? `Once you verify a new number, ${formatPhoneNumber(verifiedPhone)} no longer signs in.`
+					? `${formatPhoneNumber(verifiedPhone)} stops signing in once you verify a new number.`
 					: "Then you can sign in with a texted code as well as your password."
 			}
 			initialPhone={contactPhone === verifiedPhone ? "" : contactPhone}

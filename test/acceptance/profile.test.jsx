@@ -14,7 +14,7 @@ async function openProfile(accountOverrides) {
 }
 
 async function requestEmailChange(email, password) {
-	await press(/Verified e-mail address/);
+	await press(/Verified e-mail/);
 	await typeInto("New e-mail address", email);
 	await typeInto("Current password", password);
 	await press("Send link");
@@ -70,7 +70,7 @@ test("shows the address as verified on return from its link", async () => {
 	await fetch(await inbox.waitForLink(account.email, "VERIFY_EMAIL"));
 	await phone.resume();
 
-	expect(await screen.findByText("Verified e-mail address")).toBeOnTheScreen();
+	expect(await screen.findByText("Verified e-mail")).toBeOnTheScreen();
 });
 
 test("changes the address once the link sent to the new one is opened", async () => {

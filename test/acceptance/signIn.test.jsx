@@ -56,7 +56,7 @@ describe("sign-up", () => {
 		await verifyPhone(createUniquePhone());
 		await openDrawerItem("Profile");
 
-		expect(await screen.findByText("Verified for sign-in codes")).toBeOnTheScreen();
+		expect(await screen.findByText("Verified phone")).toBeOnTheScreen();
 	});
 
 	test("shows a message beside each missing input", async () => {

@@ -65,7 +65,7 @@ export const scenarios = {
 
 		await press("Not now");
 		await openDrawerItem("Profile");
-		await press("Not verified yet");
+		await press("Unverified e-mail");
 		await fill("New e-mail address", `${createUniqueId("changed")}@example.com`);
 		await fill("Current password", TEST_PASSWORD);
 		await press("Send link");
@@ -133,15 +133,15 @@ export const scenarios = {
 	async profile({ open, openDrawerItem, press, waitForText, capture }) {
 		await open(getSeedLogin("grower"));
 		await openDrawerItem("Profile");
-		await waitForText("Verified for sign-in codes");
+		await waitForText("Verified phone");
 		await capture("profile");
 		await press("Edit contact details");
 		await capture("contact-details");
 		await press("Close");
-		await press("Verified e-mail address");
+		await press("Verified e-mail");
 		await capture("change-email");
 		await press("Close");
-		await press("Verified for sign-in codes");
+		await press("Verified phone");
 		await capture("change-phone");
 		await press("Back");
 		await press("What Levee keeps");
