@@ -59,7 +59,7 @@ async function emitNativeEvent(view, handlerName, nativeEvent) {
 	await act(async () => view.props[handlerName]({ nativeEvent, stopPropagation() {} }));
 }
 
-export function emitMapEvent(handlerName, nativeEvent = {}) {
+function emitMapEvent(handlerName, nativeEvent = {}) {
 	return emitNativeEvent(screen.getByTestId("boundary-map"), handlerName, nativeEvent);
 }
 
