@@ -3,7 +3,12 @@ import { colors, spacing } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { getSky } from "./skies";
 import { SkyIcon } from "./SkyIcon";
-import { formatCompassPoint, formatTemperature, formatWind } from "./weatherFormat";
+import {
+	formatCompassPoint,
+	formatTemperature,
+	formatWind,
+	preventLineBreaks,
+} from "./weatherFormat";
 
 const SKY_ICON_SIZE = 64;
 
@@ -26,30 +31,30 @@ export function CurrentConditions({ forecast, units }) {
 	return (
 		<View accessible style={styles.row}>
 			{temperatureF === null ? null : (
-				<AppText variant="display" color={colors.onDark} maxFontSizeMultiplier={1}>
+				<AppText
+					variant="display"
+					color={colors.onDark}
+					maxFontSizeMultiplier={1}
+					style={styles.temperature}
+				>
 					{formatTemperature(temperatureF, units)}
 				</AppText>
 			)}
-			<View style={styles.details}>
-				<View style={styles.texts}>
-					<AppText variant="heading" color={colors.onDark}>
-						{getSky(weatherCode).label}
-					</AppText>
-					<AppText variant="secondary" color={colors.onDarkSecondary}>
-						High {formatTemperature(day.maxTemperatureF, units)} · Low{" "}
-						{formatTemperature(day.minTemperatureF, units)}
-					</AppText>
-					<AppText variant="secondary" color={colors.onDarkSecondary}>
-						{describeCurrentWind(forecast.hourly[0], units)}
-					</AppText>
-				</View>
+			<View style={styles.texts}>
+				<AppText variant="heading" color={colors.onDark}>
+					{getSky(weatherCode).label}
+				</AppText>
+				<AppText variant="secondary" color={colors.onDarkSecondary}>
+					High {formatTemperature(day.maxTemperatureF, units)} · Low{" "}
+					{formatTemperature(day.minTemperatureF, units)}
+				</AppText>
+				<AppText variant="secondary" color={colors.onDarkSecondary}>
+					{preventLineBreaks(describeCurrentWind(forecast.hourly[0], units))}
+				</AppText>
+			</View>
+			<View style={styles.skySlot}>
 				<View style={styles.sky}>
-					<SkyIcon
-						weatherCode={weatherCode}
-						isDaylight={isDaylight}
-						size={SKY_ICON_SIZE}
-						isOnDark
-					/>
+					<SkyIcon weatherCode={weatherCode} isDaylight={isDaylight} size="100%" isOnDark />
 				</View>
 			</View>
 		</View>
@@ -57,9 +62,10 @@ export function CurrentConditions({ forecast, units }) {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingLeft: spacing.xs },
-	// Where the text leaves no room, the sky icon wraps to a second line that is clipped.
-	details: { flex: 1, height: 76, flexDirection: "row", flexWrap: "wrap", overflow: "hidden" },
-	texts: { flexGrow: 1, maxWidth: "100%", height: 76, justifyContent: "center" },
-	sky: { height: 76, justifyContent: "center" },
+	row: { flexDirection: "row", alignItems: "center", paddingHorizontal: spacing.xs },
+	temperature: { marginRight: spacing.md },
+	texts: { flexShrink: 1 },
+	// The sky icon takes the width that the text leaves.
+	skySlot: { flex: 1, minWidth: SKY_ICON_SIZE / 2, alignItems: "flex-end" },
+	sky: { width: "90%", maxWidth: SKY_ICON_SIZE, height: SKY_ICON_SIZE },
 });

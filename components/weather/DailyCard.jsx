@@ -24,7 +24,7 @@ function DayRow({ day, forecast: { today, timeZone }, scale, units, onPress }) {
 	const name = formatDayName(day.date, today, "EEE d");
 	const hasRain = day.rainIn > 0;
 	const rainChance = formatPercent(day.rainChancePercent);
-	const rain = hasRain ? `${rainChance} ${formatRain(day.rainIn, units)}` : rainChance;
+	const rainTexts = hasRain ? [rainChance, formatRain(day.rainIn, units)] : [rainChance];
 	const wind = formatWind(day.maxWindMph, units);
 	const windowText = describeSprayWindows(day, timeZone);
 	const windowColor = windowText && tones[day.sprayWindows[0].rating].text;
@@ -32,7 +32,7 @@ function DayRow({ day, forecast: { today, timeZone }, scale, units, onPress }) {
 		name,
 		getSky(day.weatherCode).label,
 		`${formatTemperature(day.minTemperatureF, units)} to ${formatTemperature(day.maxTemperatureF, units)}`,
-		`rain ${rain}`,
+		`rain ${rainTexts.join(" ")}`,
 		`wind ${wind}`,
 		describeBadges(day.badges),
 		windowText,
@@ -46,9 +46,15 @@ function DayRow({ day, forecast: { today, timeZone }, scale, units, onPress }) {
 				</AppText>
 				<SkyIcon weatherCode={day.weatherCode} size={28} />
 				<View style={styles.measures}>
-					<AppText variant="label" color={hasRain ? colors.rain : colors.textSecondary}>
-						{rain}
-					</AppText>
+					{rainTexts.map((text) => (
+						<AppText
+							key={text}
+							variant="label"
+							color={hasRain ? colors.rain : colors.textSecondary}
+						>
+							{text}
+						</AppText>
+					))}
 					<AppText variant="label" color={colors.textSecondary}>
 						{wind}
 					</AppText>
@@ -96,7 +102,7 @@ const styles = StyleSheet.create({
 	day: { gap: 6, paddingTop: 10, paddingBottom: spacing.md },
 	summary: { flexDirection: "row", alignItems: "center", gap: 6 },
 	name: { minWidth: 54 },
-	measures: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+	measures: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 	window: { flexDirection: "row", alignItems: "center", gap: 6 },
 	windowText: { flex: 1 },
 });

@@ -49,7 +49,7 @@ export function DayDetailSheet({ day, forecast, units, onClose }) {
 	return (
 		<Sheet
 			leading={<SkyIcon weatherCode={day.weatherCode} size={44} />}
-			title={formatCalendarDate(day.date, "EEEE, MMMM d")}
+			title={formatCalendarDate(day.date, "EEEE, MMMM\u00A0d")}
 			subtitle={summarizeDay(day, units)}
 			onClose={onClose}
 		>

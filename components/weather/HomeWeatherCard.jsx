@@ -61,9 +61,11 @@ function TodaySummary({ field, forecast, problem, onPress }) {
 			>
 				<SourceLine name={field.name} forecast={forecast} />
 				<View style={[styles.row, styles.conditions]}>
-					<AppText variant="figure" color={colors.onDark} style={styles.temperature}>
-						{formatTemperature(temperatureF, units)}
-					</AppText>
+					{temperatureF === null ? null : (
+						<AppText variant="figure" color={colors.onDark} style={styles.temperature}>
+							{formatTemperature(temperatureF, units)}
+						</AppText>
+					)}
 					<View style={styles.texts}>
 						<AppText variant="heading" color={colors.onDark}>
 							{getSky(weatherCode).label}

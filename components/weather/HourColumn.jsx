@@ -9,6 +9,7 @@ import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 import { RatingCell } from "./RatingMarks";
 import { RATINGS } from "./ratings";
+import { describeHourReason } from "./reasonText";
 import { getSky } from "./skies";
 import { SkyIcon } from "./SkyIcon";
 import { CURVE_HEIGHT, HOUR_WIDTH } from "./temperatureCurve";
@@ -96,6 +97,7 @@ export const HourColumn = memo(function HourColumn({
 	return (
 		<Touchable
 			aria-label={summary}
+			accessibilityHint={describeHourReason(hour.spray.reason, units)}
 			aria-selected={isSelected}
 			onPress={() => onSelect(hour.startsAt)}
 			style={[styles.column, isSelected && styles.selectedColumn]}
@@ -140,7 +142,7 @@ const styles = StyleSheet.create({
 	},
 	selectedColumn: { backgroundColor: colors.inset },
 	temperature: { position: "absolute", left: 0, right: 0 },
-	measure: { flexDirection: "row", alignItems: "center", gap: 2 },
-	rainChance: { letterSpacing: -0.4 },
+	measure: { flexDirection: "row", alignItems: "center", gap: 1 },
+	rainChance: { letterSpacing: -0.6, fontWeight: "700" },
 	rating: { width: HOUR_WIDTH - 6, marginTop: 2 },
 });

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { radii, tones } from "../../constants/tokens";
+import { radii, spacing, tones } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Icon } from "../ui/Icon";
 import { ACTIVITIES, RATINGS } from "./ratings";
+
+const ACTIVITY_PAIRS = [ACTIVITIES.slice(0, 2), ACTIVITIES.slice(2)];
+const WIDEST_LABEL = "Fieldwork";
 
 export function RatingIcon({ rating, size }) {
 	return <Icon name={RATINGS[rating].icon} size={size} color={tones[rating].text} />;
@@ -22,47 +25,49 @@ export function RatingBadge({ rating }) {
 	return <Badge tone={rating} icon={RATINGS[rating].icon} label={RATINGS[rating].label} />;
 }
 
-function ActivityText({ color, children }) {
+function ActivityBadge({ label, rating }) {
 	return (
-		<AppText variant="label" color={color} style={styles.activityText}>
-			{children}
-		</AppText>
+		<View style={[styles.activity, { backgroundColor: tones[rating].fill }]}>
+			<AppText variant="label" style={styles.text}>
+				{label}
+			</AppText>
+			<View style={styles.rating}>
+				<RatingIcon rating={rating} size={12} />
+				<AppText variant="label" color={tones[rating].text} style={styles.text}>
+					{RATINGS[rating].label}
+				</AppText>
+			</View>
+			{/* Takes no height, and gives every badge the same natural width at any text size. */}
+			<View aria-hidden style={styles.sizer}>
+				<AppText variant="label" style={styles.text}>
+					{WIDEST_LABEL}
+				</AppText>
+			</View>
+		</View>
 	);
 }
 
-/** The four `badges` of a day, in one row. */
+/** The four `badges` of a day: one row, or two where large text does not fit one. */
 export function ActivityBadges({ badges }) {
-	const renderBadge = ({ key, label }) => {
-		const { rating } = badges[key];
-		return (
-			<View key={key} style={[styles.activity, { backgroundColor: tones[rating].fill }]}>
-				<ActivityText>{label}</ActivityText>
-				<View style={styles.rating}>
-					<RatingIcon rating={rating} size={12} />
-					<ActivityText color={tones[rating].text}>{RATINGS[rating].label}</ActivityText>
+	return (
+		<View style={styles.activities}>
+			{ACTIVITY_PAIRS.map((pair) => (
+				<View key={pair[0].key} style={styles.pair}>
+					{pair.map(({ key, label }) => (
+						<ActivityBadge key={key} label={label} rating={badges[key].rating} />
+					))}
 				</View>
-			</View>
-		);
-	};
-	return <View style={styles.activities}>{ACTIVITIES.map(renderBadge)}</View>;
+			))}
+		</View>
+	);
 }
 
 const styles = StyleSheet.create({
 	cell: { height: 30, alignItems: "center", justifyContent: "center", borderRadius: 10 },
-	activities: { flexDirection: "row", gap: 3 },
-	activity: {
-		flex: 1,
-		alignItems: "center",
-		gap: 1,
-		paddingVertical: 6,
-		borderRadius: radii.badge,
-	},
-	activityText: { letterSpacing: -0.45 },
-	rating: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		justifyContent: "center",
-		columnGap: 2,
-	},
+	activities: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+	pair: { flexGrow: 1, flexDirection: "row", gap: spacing.xs },
+	activity: { flexGrow: 1, alignItems: "center", paddingVertical: 6, borderRadius: radii.badge },
+	text: { letterSpacing: -0.45 },
+	rating: { flexDirection: "row", alignItems: "center", gap: 2, marginTop: 1 },
+	sizer: { height: 0, paddingHorizontal: 2.5, overflow: "hidden" },
 });

@@ -5,6 +5,7 @@ import { Icon } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { Touchable } from "../ui/Touchable";
 import { describeSprayOutlook } from "./sprayWindowText";
+import { preventLineBreaks } from "./weatherFormat";
 
 function getTileTone(window, isStale) {
 	if (!window || isStale) return "unknown";
@@ -22,10 +23,10 @@ export function SprayWindowButton({ forecast, onOpenDay }) {
 			<IconTile icon="sprinkler-variant" tone={getTileTone(window, forecast.isStale)} />
 			<View style={styles.texts}>
 				<AppText variant="heading" color={colors.onDark}>
-					{title}
+					{preventLineBreaks(title)}
 				</AppText>
 				<AppText variant="secondary" color={colors.onDark}>
-					{detail}
+					{preventLineBreaks(detail)}
 				</AppText>
 			</View>
 			<Icon name="chevron-right" color={colors.onDark} />

@@ -1,11 +1,14 @@
 import { useId } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { colors } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { formatTemperature } from "./weatherFormat";
 
 const BAR_WIDTH = 40;
+const COMPACT_BAR_WIDTH = 20;
+// In points at the default text size.
+const COMPACT_SCREEN_WIDTH = 370;
 const BAR_HEIGHT = 6;
 
 /** Returns the lowest and highest known temperature of `days`. */
@@ -20,20 +23,22 @@ export function findTemperatureScale(days) {
 /** A day's low and high, with a bar that places them on the week's `scale`. */
 export function TemperatureRange({ day: { minTemperatureF, maxTemperatureF }, scale, units }) {
 	const gradientId = useId();
+	const { width, fontScale } = useWindowDimensions();
+	const barWidth = width / fontScale < COMPACT_SCREEN_WIDTH ? COMPACT_BAR_WIDTH : BAR_WIDTH;
 	const getX = (value) =>
-		((value - scale.min) / Math.max(scale.max - scale.min, 1)) * (BAR_WIDTH - BAR_HEIGHT);
+		((value - scale.min) / Math.max(scale.max - scale.min, 1)) * (barWidth - BAR_HEIGHT);
 	const barProps = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
 	return (
 		<View style={styles.range}>
 			<AppText color={colors.textSecondary}>{formatTemperature(minTemperatureF, units)}</AppText>
-			<Svg aria-hidden width={BAR_WIDTH} height={BAR_HEIGHT}>
+			<Svg aria-hidden width={barWidth} height={BAR_HEIGHT}>
 				<Defs>
 					<LinearGradient id={gradientId}>
 						<Stop offset={0} stopColor={colors.temperatureLow} />
 						<Stop offset={1} stopColor={colors.temperatureHigh} />
 					</LinearGradient>
 				</Defs>
-				<Rect {...barProps} width={BAR_WIDTH} fill={colors.hairline} />
+				<Rect {...barProps} width={barWidth} fill={colors.hairline} />
 				{minTemperatureF === null ? null : (
 					<Rect
 						{...barProps}

@@ -5,15 +5,15 @@ import { describeError } from "../../utils/errorMessages";
 export const OFFLINE_PROBLEM = {
 	tone: "offline",
 	icon: "cloud-off-outline",
-	title: "Offline",
-	message: "No forecast for this field is saved on this phone. It will load when you have signal.",
+	title: "No forecast saved yet",
+	message: "You are offline. It will load when you have signal.",
 	remedy: null,
 };
 
 const UNSYNCED_FIELD_PROBLEM = {
 	tone: "caution",
 	icon: "cloud-upload-outline",
-	title: "This field has not synced",
+	title: "Field not synced yet",
 	message: "Its forecast loads once the field reaches Levee.",
 	remedy: "retry",
 };

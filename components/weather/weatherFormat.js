@@ -79,6 +79,11 @@ export function formatPercent(percent) {
 	return percent === null ? MISSING_VALUE : `${Math.floor(percent)}%`;
 }
 
+/** Keeps a number on one line with its unit, and with the other end of its range. */
+export function preventLineBreaks(text) {
+	return text.replace(/(\d) /g, "$1\u00A0").replaceAll("–", "–\u2060");
+}
+
 export function formatCompassPoint(degrees) {
 	return COMPASS_POINTS[Math.round(degrees / 45) % COMPASS_POINTS.length];
 }

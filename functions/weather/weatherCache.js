@@ -1,6 +1,7 @@
 import { DAY_MS, isSameWeatherPoint, packJson, unpackJson } from "@levee/domain";
 import { Timestamp } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
+import { assertAccountActive } from "../callable.js";
 
 // The last day of a cached forecast has ended by then.
 const RETENTION_MS = 8 * DAY_MS;
@@ -24,22 +25,33 @@ export function readCachedForecast(snapshot, ownerId, location) {
 	};
 }
 
+function buildDocuments(ownerId, { targets, forecast }) {
+	const sharedData = {
+		...forecast,
+		ownerId,
+		hourly: packJson(forecast.hourly),
+		daily: packJson(forecast.daily),
+		expiresAt: Timestamp.fromMillis(forecast.fetchedAt + RETENTION_MS),
+	};
+	return targets.map(({ fieldId, location: { lat, lon } }) => ({
+		...sharedData,
+		fieldId,
+		lat,
+		lon,
+	}));
+}
+
 /** Caches each `{ targets, forecast }`. It never rejects: the forecasts are valid without it. */
 export async function writeCachedForecasts(db, ownerId, updates) {
-	if (updates.length === 0) return;
-	const batch = db.batch();
-	for (const { targets, forecast } of updates) {
-		const data = {
-			...forecast,
-			ownerId,
-			hourly: packJson(forecast.hourly),
-			daily: packJson(forecast.daily),
-			expiresAt: Timestamp.fromMillis(forecast.fetchedAt + RETENTION_MS),
-		};
-		for (const { fieldId, location } of targets) {
-			const { lat, lon } = location;
-			batch.set(getCacheReference(db, fieldId), { ...data, fieldId, lat, lon });
-		}
+	const documents = updates.flatMap((update) => buildDocuments(ownerId, update));
+	if (documents.length === 0) return;
+	try {
+		await db.runTransaction(async (transaction) => {
+			// The account's deletion can start while the source is answering.
+			assertAccountActive((await transaction.get(db.doc(`users/${ownerId}`))).data(), ownerId);
+			for (const data of documents) transaction.set(getCacheReference(db, data.fieldId), data);
+		});
+	} catch (error) {
+		logger.warn(`weatherCache write failed: ${error.message}`);
 	}
-	await batch.commit().catch((error) => logger.warn(`weatherCache write failed: ${error.message}`));
 }

@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
 	dayNames: { flexDirection: "row", gap: CELL_LAYOUT.gap, paddingHorizontal: CELL_LAYOUT.inset },
 	dayCell: { flex: 1 },
 	// "Today" is wider than a cell on a small phone.
-	dayName: { marginHorizontal: -spacing.sm },
+	dayName: { marginHorizontal: -spacing.sm, letterSpacing: -0.6, fontWeight: "700" },
 	list: { gap: 0 },
 	footer: { alignItems: "center" },
 });

@@ -124,7 +124,7 @@ test("a corrupt stored forecast loses only itself", async () => {
 	await phone.restart();
 	await openTab("Weather");
 
-	expect(await screen.findByText(/^No forecast for this field is saved/)).toBeOnTheScreen();
+	expect(await screen.findByText("No forecast saved yet")).toBeOnTheScreen();
 	await chooseField("Pecan Ridge");
 	expect(await screen.findByText("7 days")).toBeOnTheScreen();
 });

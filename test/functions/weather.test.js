@@ -132,6 +132,18 @@ describe("getFieldWeather", () => {
 		await expect(getWeather()).rejects.toMatchObject({ details: { reason: "noLocation" } });
 	});
 
+	test("caches nothing when the account's deletion starts during the request", async () => {
+		const { getWeather, server, source, caller } = await createGrower();
+		source.forecast.mockImplementationOnce(async (lat, lon) => {
+			await server.db.doc(`users/${caller.uid}`).update({ deletionStartedAt: NOW_MS });
+			return source.forecast(lat, lon);
+		});
+
+		await getWeather();
+
+		expect(await server.getRecords("weatherCache")).toEqual([]);
+	});
+
 	test("refuses a deleted field", async () => {
 		const { getWeather } = await createGrower({ fieldOverrides: [{ deletedAt: 5 }] });
 

@@ -73,7 +73,7 @@ export const scenarios = {
 		await waitForText(/^Best time to spray/);
 		await capture("readme");
 		await press(/^9 am,/);
-		await capture("whole-page", { height: 1720 });
+		await capture("whole-page", { height: 1680 });
 		await press(/^Wed 9,/);
 		await waitForText("Wind and gusts");
 		await capture("day-detail");
@@ -144,7 +144,7 @@ export const scenarios = {
 		await capture("home-card-failed");
 		await openTab("Weather");
 		await setOnline(false);
-		await waitForText("Offline");
+		await waitForText("No forecast saved yet");
 		await capture("offline-empty");
 	},
 
