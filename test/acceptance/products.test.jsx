@@ -73,7 +73,7 @@ describe("a grower", () => {
 		await press(new RegExp(program.name));
 
 		await screen.findByRole("heading", { name: "Rebate program" });
-		expect(screen.getByText(program.name)).toBeOnTheScreen();
+		expect(await screen.findByText(program.name)).toBeOnTheScreen();
 	});
 
 	test("sees the stored copy under the Offline banner after a restart", async () => {

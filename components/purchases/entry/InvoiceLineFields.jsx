@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { useWatch } from "react-hook-form";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { SIGNED_NUMBER_KEYBOARD } from "../../../constants/keyboards";
 import { sizes, spacing } from "../../../constants/tokens";
 import { formatMoney } from "../../../utils/numberFormat";
 import { AppText } from "../../ui/AppText";
@@ -11,9 +12,6 @@ import { IconButton } from "../../ui/IconButton";
 import { InputFrame } from "../../ui/InputFrame";
 import { TextField } from "../../ui/TextField";
 import { calculateRunningTotal } from "./invoiceForm";
-
-// A return has a negative quantity, and the numeric keypads of iOS have no minus sign.
-const SIGNED_KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 /** The inputs of `lines[index]`. `control` and `setFocus` come from the invoice's useForm. */
 export const InvoiceLineFields = memo(function InvoiceLineFields({
@@ -56,7 +54,7 @@ export const InvoiceLineFields = memo(function InvoiceLineFields({
 			<EqualRow>
 				<TextField
 					{...getFieldProps("qty", "Quantity", line?.unit ? "unitPrice" : "unit")}
-					keyboardType={SIGNED_KEYBOARD_TYPE}
+					keyboardType={SIGNED_NUMBER_KEYBOARD}
 				/>
 				<TextField
 					{...getFieldProps("unit", "Unit", "unitPrice")}
