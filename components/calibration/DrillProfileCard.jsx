@@ -4,7 +4,7 @@ import { SyncMarker } from "../sync/SyncMarker";
 import { Card } from "../ui/Card";
 import { CardHeader } from "../ui/CardHeader";
 import { formatTrimmedMeasure } from "./calibrationFormat";
-import { MeasurementTiles } from "./MeasurementTiles";
+import { DetailTiles } from "../ui/DetailTiles";
 
 export function DrillProfileCard({ drill, units }) {
 	const tiles = [
@@ -18,7 +18,7 @@ export function DrillProfileCard({ drill, units }) {
 			<CardHeader title="Drill profile">
 				<SyncMarker syncStatus={drill.syncStatus} />
 			</CardHeader>
-			<MeasurementTiles tiles={tiles} />
+			<DetailTiles tiles={tiles} />
 		</Card>
 	);
 }

@@ -3,7 +3,7 @@ import { Banner } from "../ui/Banner";
 import { Card } from "../ui/Card";
 import { formatStripArea, formatTrimmedMeasure } from "./calibrationFormat";
 import { GateAdviceCard } from "./GateAdviceCard";
-import { MeasurementTiles } from "./MeasurementTiles";
+import { DetailTiles } from "../ui/DetailTiles";
 import { MoreTurnsBanner } from "./MoreTurnsBanner";
 import { RateCard } from "./RateCard";
 
@@ -23,7 +23,7 @@ export function RunResult({ run, units }) {
 			<MoreTurnsBanner setup={run} units={units} />
 			<GateAdviceCard run={run} />
 			<Card>
-				<MeasurementTiles
+				<DetailTiles
 					tiles={[
 						{ label: "Width", value: formatTrimmedMeasure(widthFt, "distance", units) },
 						{ label: "Distance", value: formatTrimmedMeasure(distanceFt, "distance", units) },

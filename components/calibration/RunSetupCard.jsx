@@ -6,7 +6,7 @@ import { SyncMarker } from "../sync/SyncMarker";
 import { Card } from "../ui/Card";
 import { CardHeader } from "../ui/CardHeader";
 import { formatTrimmedMeasure } from "./calibrationFormat";
-import { MeasurementTiles } from "./MeasurementTiles";
+import { DetailTiles } from "../ui/DetailTiles";
 
 /** The values that a saved run copied from its drill, with its field and gate setting. */
 export function RunSetupCard({ run, units }) {
@@ -24,7 +24,7 @@ export function RunSetupCard({ run, units }) {
 			<CardHeader title="Setup for this run">
 				<SyncMarker syncStatus={run.syncStatus} />
 			</CardHeader>
-			<MeasurementTiles tiles={tiles} />
+			<DetailTiles tiles={tiles} />
 		</Card>
 	);
 }

@@ -61,12 +61,12 @@ const styles = StyleSheet.create({
 	// Sized by content, so that six tabs fit 320 points without truncating "Purchases".
 	tab: { flexGrow: 1, alignItems: "center", gap: 3 },
 	pill: {
-		width: 44,
+		width: 40,
 		height: 30,
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: radii.round,
 	},
 	label: { letterSpacing: -0.4 },
-	selectedPill: { backgroundColor: colors.onDarkFill },
+	selectedPill: { width: 46, marginHorizontal: -3, backgroundColor: colors.onDarkFill },
 });

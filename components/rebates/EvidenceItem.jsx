@@ -11,7 +11,7 @@ import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { formatProgress } from "./rebateText";
-import { SectionHeading } from "./SectionHeading";
+import { SectionHeading } from "../ui/SectionHeading";
 
 const MAX_VISIBLE_LINES = 3;
 

@@ -1,8 +1,6 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { colors, radii, sizes, spacing } from "../../constants/tokens";
-import { playSelectionHaptic } from "../../utils/haptics";
-import { AppText } from "./AppText";
-import { Touchable } from "./Touchable";
+import { RadioOption } from "./RadioOption";
 
 const CHIP_HEIGHT = 38;
 const CHIP_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
@@ -12,11 +10,6 @@ const CHIP_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
  * its parent must have the page gutter as padding.
  */
 export function ChipRow({ label, options, value, onChange }) {
-	function selectOption(option) {
-		playSelectionHaptic();
-		onChange(option.value);
-	}
-
 	return (
 		<ScrollView
 			horizontal
@@ -27,23 +20,16 @@ export function ChipRow({ label, options, value, onChange }) {
 			style={styles.row}
 			contentContainerStyle={styles.content}
 		>
-			{options.map((option) => {
-				const isSelected = option.value === value;
-				return (
-					<Touchable
-						key={option.label}
-						role="radio"
-						aria-checked={isSelected}
-						hitSlop={CHIP_HIT_SLOP}
-						onPress={() => selectOption(option)}
-						style={[styles.chip, isSelected && styles.selectedChip]}
-					>
-						<AppText variant="strong" color={isSelected ? colors.onDark : colors.text}>
-							{option.label}
-						</AppText>
-					</Touchable>
-				);
-			})}
+			{options.map((option) => (
+				<RadioOption
+					key={option.label}
+					label={option.label}
+					isSelected={option.value === value}
+					hitSlop={CHIP_HIT_SLOP}
+					onSelect={() => onChange(option.value)}
+					style={styles.chip}
+				/>
+			))}
 		</ScrollView>
 	);
 }
@@ -65,5 +51,4 @@ const styles = StyleSheet.create({
 		borderColor: colors.hairline,
 		backgroundColor: colors.card,
 	},
-	selectedChip: { backgroundColor: colors.selected, borderColor: colors.selected },
 });

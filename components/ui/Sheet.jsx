@@ -5,7 +5,7 @@ import {
 	BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../../constants/tokens";
 import { useServices } from "../../hooks/useServices";
@@ -22,6 +22,15 @@ function Backdrop(backdropProps) {
 	return <BottomSheetBackdrop {...backdropProps} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
+// Keeps VoiceOver from reaching the screen behind the sheet.
+function ModalContainer({ children }) {
+	return (
+		<View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+			{children}
+		</View>
+	);
+}
+
 function SheetModal({ onClose, children, ...modalProps }) {
 	const modalRef = useRef(null);
 	const isMountedRef = useRef(false);
@@ -31,6 +40,7 @@ function SheetModal({ onClose, children, ...modalProps }) {
 
 	useEffect(() => {
 		isMountedRef.current = true;
+		Keyboard.dismiss();
 		modalRef.current.present();
 		const subscription = addBackListener(() => {
 			closeOnBack();
@@ -54,6 +64,7 @@ function SheetModal({ onClose, children, ...modalProps }) {
 			stackBehavior="push"
 			topInset={top + spacing.sm}
 			keyboardBlurBehavior="restore"
+			containerComponent={ModalContainer}
 			backdropComponent={Backdrop}
 			backgroundStyle={styles.background}
 			handleIndicatorStyle={styles.handle}
@@ -119,6 +130,7 @@ export function ListSheet({ title, subtitle, header, onClose, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
+	container: { pointerEvents: "box-none" },
 	background: { borderRadius: radii.sheet, backgroundColor: colors.sheet },
 	handle: { width: 42, height: 5, backgroundColor: colors.border },
 	content: { gap: spacing.md, paddingHorizontal: spacing.lg },

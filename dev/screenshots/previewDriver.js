@@ -105,6 +105,7 @@ export function createPreviewDriver(page, { feature, layoutNames }) {
 		openTab: (name) => page.getByRole("tab", { name }).click(),
 
 		async openDrawerItem(label) {
+			await page.getByRole("tablist").waitFor();
 			await findByText("Open menu").click();
 			await page.getByTestId("drawer").getByRole("button", { name: label }).click();
 		},

@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 import { RebateCard, RebateCardSkeleton } from "../../components/rebates/RebateCard";
 import { formatDollars } from "../../components/rebates/rebateText";
-import { SectionHeading } from "../../components/rebates/SectionHeading";
+import { SectionHeading } from "../../components/ui/SectionHeading";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { ListPage } from "../../components/ui/ListPage";
 import { Screen } from "../../components/ui/Screen";

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { ClaimQueueHero } from "../../components/rebates/ClaimQueueHero";
 import { ClaimRow } from "../../components/rebates/ClaimRow";
-import { SectionHeading } from "../../components/rebates/SectionHeading";
+import { SectionHeading } from "../../components/ui/SectionHeading";
 import { useClaimQueue } from "../../components/rebates/useClaimQueue";
 import { AppText } from "../../components/ui/AppText";
 import { Card } from "../../components/ui/Card";

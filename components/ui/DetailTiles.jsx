@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/tokens";
-import { AppText } from "../ui/AppText";
+import { AppText } from "./AppText";
 
 const MAX_HALF_WIDTH_LENGTH = 20;
 
 /** A two-column grid inside a Card, where a long value takes a row. `tiles` is `[{ label, value }]`. */
-export function MeasurementTiles({ tiles }) {
+export function DetailTiles({ tiles }) {
 	return (
 		<View style={styles.grid}>
 			{tiles.map(({ label, value }) => (

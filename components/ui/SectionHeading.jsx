@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { spacing } from "../../constants/tokens";
-import { CardHeader } from "../ui/CardHeader";
+import { CardHeader } from "./CardHeader";
 
 /** A heading on the page, above a run of cards. */
 export function SectionHeading({ title, caption }) {
