@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useSelector } from "react-redux";
 import { selectIsOnline } from "../store/sync/syncSlice";
 import { useRefresh } from "./useRefresh";
@@ -21,37 +21,38 @@ export function usePagedQuery(query) {
 	const [isLoadingMore, setIsLoadingMore] = useState(false);
 	const latestRequestRef = useRef(0);
 
-	const loadPage = useCallback(
-		async (cursor) => {
-			const requestNumber = ++latestRequestRef.current;
-			const updateResult = (update) =>
-				requestNumber === latestRequestRef.current && setResult(update);
-			try {
-				const page = await database.getPage({ pageSize: PAGE_SIZE, ...query, cursor });
-				updateResult((current) => ({
-					query,
-					records: cursor ? [...current.records, ...page.records] : page.records,
-					nextCursor: page.nextCursor,
-					errorCode: null,
-				}));
-			} catch (error) {
-				updateResult((current) => ({
-					...(current.query === query ? current : EMPTY_RESULT),
-					query,
-					errorCode: error.code,
-				}));
-			}
-		},
-		[database, query],
-	);
-
-	useEffect(() => {
-		if (isFocused && isOnline) loadPage(null);
-	}, [isFocused, isOnline, loadPage]);
-	const { isRefreshing, refresh } = useRefresh(() => loadPage(null));
+	async function loadPage(cursor, pageSize = query.pageSize ?? PAGE_SIZE) {
+		const requestNumber = ++latestRequestRef.current;
+		const updateResult = (update) =>
+			requestNumber === latestRequestRef.current && setResult(update);
+		try {
+			const page = await database.getPage({ ...query, cursor, pageSize });
+			updateResult((current) => ({
+				query,
+				records: cursor ? [...current.records, ...page.records] : page.records,
+				nextCursor: page.nextCursor,
+				errorCode: null,
+			}));
+		} catch (error) {
+			updateResult((current) => ({
+				...(current.query === query ? current : EMPTY_RESULT),
+				query,
+				errorCode: error.code,
+			}));
+		}
+	}
 
 	const isCurrent = result.query === query;
 	const { records, nextCursor, errorCode } = isCurrent ? result : EMPTY_RESULT;
+
+	// Reads as many records as are showing, so that a return from a row keeps the scroll position.
+	const reloadRecords = useEffectEvent(() =>
+		loadPage(null, Math.max(records.length, query.pageSize ?? PAGE_SIZE)),
+	);
+	useEffect(() => {
+		if (isFocused && isOnline) reloadRecords();
+	}, [isFocused, isOnline, query]);
+	const { isRefreshing, refresh } = useRefresh(() => loadPage(null));
 
 	async function loadMore() {
 		if (!nextCursor || isLoadingMore) return;

@@ -19,14 +19,17 @@ let currentPhone = null;
 // Every SDK request of the app passes through the current phone's connection. The emulator admin's
 // requests do not.
 globalThis.fetch = async (url, init) => {
-	const isAdminRequest = new Headers(init?.headers).get("authorization") === "Bearer owner";
+	const headers = new Headers(init?.headers);
+	const isAdminRequest = headers.get("authorization") === "Bearer owner";
 	if (currentPhone && !isAdminRequest) {
 		currentPhone.requestUrls.push(String(url));
 		if (!currentPhone.isOnline) throw new TypeError("Network request failed");
 		const response = await currentPhone.interceptRequest?.(String(url), init);
 		if (response) return response;
 	}
-	return globalThis.nodeFetchGlobals.fetch(url, init);
+	// A long render can block this process while the emulator closes an idle socket that it would reuse.
+	headers.set("connection", "close");
+	return globalThis.nodeFetchGlobals.fetch(url, { ...init, headers });
 };
 
 const appStateListeners = new Set();
