@@ -1,5 +1,6 @@
 import { formatPhoneNumber, PHONE_CODE_LIFETIME_MINUTES, phoneCodeSchema } from "@levee/domain";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useRef } from "react";
+import { useBackHandler } from "../../hooks/useBackHandler";
 import { useServices } from "../../hooks/useServices";
 import { ErrorBanner } from "../ui/ErrorBanner";
 import { FormCard } from "../ui/FormCard";
@@ -12,17 +13,9 @@ import { useAccountForm } from "./useAccountForm";
 
 /** Takes the code sent to `phone`. `resend` is `{ run, isRunning, errorMessage }`. */
 export function PhoneCodeStep({ phone, resendAt, resend, onVerified, onBack }) {
-	const { addBackListener, callFunction } = useServices();
+	const { callFunction } = useServices();
 	const verificationRef = useRef(null);
-	const goBack = useEffectEvent(onBack);
-
-	useEffect(() => {
-		const subscription = addBackListener(() => {
-			goBack();
-			return true;
-		});
-		return () => subscription.remove();
-	}, [addBackListener]);
+	useBackHandler(onBack);
 
 	const form = useAccountForm({
 		schema: phoneCodeSchema,

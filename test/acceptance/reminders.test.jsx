@@ -42,7 +42,7 @@ test("tapping an invoice reminder opens the invoice", async () => {
 
 	await tapReminder(phone, "invoice-i1");
 
-	expect(await screen.findByRole("heading", { name: /INV-2041/ })).toBeOnTheScreen();
+	expect(await screen.findByText("INV-2041")).toBeOnTheScreen();
 });
 
 test("tapping a rebate reminder while the app is closed opens the program", async () => {
