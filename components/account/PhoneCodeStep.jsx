@@ -15,7 +15,7 @@ import { useAccountForm } from "./useAccountForm";
 export function PhoneCodeStep({ phone, resendAt, resend, onVerified, onBack }) {
 	const { callFunction } = useServices();
 	const verificationRef = useRef(null);
-	useBackHandler(onBack);
+	useBackHandler(onBack, true);
 
 	const form = useAccountForm({
 		schema: phoneCodeSchema,

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createUniquePhone } from "../../dev/fixtures/accountFixtures.js";
 import {
 	failRequests,
@@ -11,8 +11,8 @@ import {
 import { admin } from "../support/admin";
 import { openDrawerItem, press, typeInto } from "../support/userActions";
 
-async function openPhoneSignIn() {
-	const phone = await launchSignedOut();
+async function openPhoneSignIn(phoneOptions) {
+	const phone = await launchSignedOut(phoneOptions);
 	await press("Use a phone code");
 	return phone;
 }
@@ -92,6 +92,18 @@ test("shows the server's refusal of a new code on the code step", async () => {
 	await press("Send a new code");
 
 	expect(await screen.findByText(/^Wait \d+ seconds? before asking/)).toBeOnTheScreen();
+});
+
+test("Android's back button returns from the code to the typed number", async () => {
+	const addBackListener = jest.fn(() => ({ remove() {} }));
+	const phoneNumber = createUniquePhone();
+	await openPhoneSignIn({ serviceOverrides: { addBackListener } });
+	await requestCode(phoneNumber);
+
+	const [pressBack] = addBackListener.mock.lastCall;
+	await act(async () => pressBack());
+
+	expect(screen.getByLabelText("Phone number")).toHaveDisplayValue(phoneNumber);
 });
 
 test("a Canadian number gets a message beside the input", async () => {
