@@ -44,7 +44,7 @@ test.each([
 	[{ threshold: "1.2.3" }, "threshold", "Enter a number, like 12.5."],
 	[{ threshold: "0" }, "threshold", "Enter more than 0."],
 	[{ threshold: "100000001" }, "threshold", "Enter 100,000,000 or less."],
-	[{ threshold: "10.005" }, "threshold", "Use 2 decimal places or fewer."],
+	[{ threshold: "10.005" }, "threshold", "Use 2 decimals or fewer."],
 	[{ rewardValue: "101" }, "rewardValue", "Enter 100% or less."],
 	[
 		{ rewardType: "perUnit", unit: "gal", rewardValue: "3%" },

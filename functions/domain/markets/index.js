@@ -2,4 +2,4 @@ export * from "./cashBids.js";
 export * from "./contracts.js";
 export { calculateBushelPrice } from "./prices.js";
 export * from "./quotes.js";
-export * from "./tradingCalendar.js";
+export { getPreviousTradingDay, isQuoteDelayed, listTradingDays } from "./tradingCalendar.js";

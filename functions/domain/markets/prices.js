@@ -1,17 +1,11 @@
 import Big from "big.js";
 import * as v from "valibot";
+import { createDecimalLimit } from "../common/decimalLimit.js";
 import { roundToCents } from "../common/money.js";
 
 const MIN_PRICE_PER_CWT = 3;
 const MAX_PRICE_PER_CWT = 60;
 const CWT_PER_BUSHEL = 0.45;
-
-export function createDecimalLimit(maxDigits) {
-	return v.check(
-		(value) => Number(value.toFixed(maxDigits)) === value,
-		`Use ${maxDigits} decimals or fewer.`,
-	);
-}
 
 /** A rough rice price in dollars per cwt. `example` shows the unit in the range message. */
 export function createRicePriceSchema(maxDigits, example) {

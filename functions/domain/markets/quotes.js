@@ -1,12 +1,13 @@
 import * as v from "valibot";
 import { addCalendarDays } from "../common/calendarDates.js";
+import { createDecimalLimit } from "../common/decimalLimit.js";
 import {
 	getFrontMonth,
 	getLastTradingDate,
 	isContractMonth,
 	listContractMonths,
 } from "./contracts.js";
-import { createDecimalLimit, createRicePriceSchema } from "./prices.js";
+import { createRicePriceSchema } from "./prices.js";
 import { getTradingDate } from "./tradingCalendar.js";
 
 export const FUTURES_PRICE_DIGITS = 3;

@@ -1,5 +1,5 @@
-import Big from "big.js";
 import * as v from "valibot";
+import { createDecimalLimit } from "../common/decimalLimit.js";
 import {
 	calendarDateSchema,
 	createOptionalTextSchema,
@@ -18,10 +18,7 @@ function createPositiveDecimalSchema({ max, maxDigits }) {
 		v.number("Enter a number."),
 		v.gtValue(0, "Enter more than 0."),
 		v.maxValue(max, () => `Enter ${max.toLocaleString("en-US")} or less.`),
-		v.check(
-			(value) => !Number.isFinite(value) || new Big(value).round(maxDigits).eq(value),
-			`Use ${maxDigits} decimal places or fewer.`,
-		),
+		createDecimalLimit(maxDigits),
 	);
 }
 
