@@ -1,17 +1,16 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { colors } from "../../constants/tokens";
+import { colors, spacing } from "../../constants/tokens";
 import { selectLatestCashBids } from "../../store/markets/marketSelectors";
 import { formatMoney } from "../../utils/numberFormat";
 import { AppText } from "../ui/AppText";
 import { CardHeader } from "../ui/CardHeader";
-import { Divider } from "../ui/Divider";
 import { Icon } from "../ui/Icon";
-import { ListRow } from "../ui/ListRow";
 import { RowCard } from "../ui/RowCard";
 import { ListSheet } from "../ui/Sheet";
 import { TextButton } from "../ui/TextButton";
+import { Touchable } from "../ui/Touchable";
 import { formatBushelPrice, formatDateAndTime } from "./marketFormat";
 
 const TITLE = "Local cash bids";
@@ -53,8 +52,7 @@ export function CashBidsCard({ nowMs, onPressBid }) {
 					subtitle="$ per cwt, newest first"
 					data={bids}
 					keyExtractor={(bid) => bid.id}
-					renderItem={({ item }) => renderBid(item)}
-					ItemSeparatorComponent={Divider}
+					renderItem={({ item }) => <RowCard>{renderBid(item)}</RowCard>}
 					onClose={() => setIsSheetOpen(false)}
 				/>
 			) : null}
@@ -62,27 +60,26 @@ export function CashBidsCard({ nowMs, onPressBid }) {
 	);
 }
 
+// Not a ListRow, whose two-line title would cut off the words that tell two terminals apart.
 function CashBidRow({ bid, nowMs, onPress }) {
-	const trailing = (
-		<>
+	const Container = onPress ? Touchable : View;
+	return (
+		<Container accessible onPress={onPress} style={styles.row}>
+			<View style={styles.texts}>
+				<AppText variant="heading">{bid.location}</AppText>
+				<AppText variant="secondary">{formatDateAndTime(bid.postedAt, nowMs)}</AppText>
+			</View>
 			<View style={styles.prices}>
 				<AppText variant="heading">{formatMoney(bid.price)}</AppText>
 				<AppText variant="secondary">{formatBushelPrice(bid.price)}/bu</AppText>
 			</View>
 			{onPress ? <Icon name="dots-vertical" color={colors.textSecondary} /> : null}
-		</>
-	);
-	return (
-		<ListRow
-			accessible
-			title={bid.location}
-			subtitle={formatDateAndTime(bid.postedAt, nowMs)}
-			trailing={trailing}
-			onPress={onPress}
-		/>
+		</Container>
 	);
 }
 
 const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: 10 },
+	texts: { flex: 1, gap: 1 },
 	prices: { alignItems: "flex-end", gap: 1 },
 });

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
-import { Card } from "../ui/Card";
-import { GradientFill } from "../ui/GradientFill";
+import { GradientCard } from "../ui/GradientCard";
 import { Icon } from "../ui/Icon";
 import { describeQuote, formatContractMonth } from "./marketFormat";
 import { QuoteFigure } from "./QuoteFigure";
@@ -12,8 +11,7 @@ import { Sparkline } from "./Sparkline";
 export function FeaturedContractCard({ contract, isFrontMonth, nowMs, onPress }) {
 	const { contractMonth, quotes, latestQuote } = contract;
 	return (
-		<Card aria-label={describeQuote(latestQuote, nowMs)} onPress={onPress} style={styles.card}>
-			<GradientFill />
+		<GradientCard aria-label={describeQuote(latestQuote, nowMs)} onPress={onPress}>
 			<View style={styles.header}>
 				<AppText variant="overline" color={colors.onDarkSecondary} style={styles.title}>
 					{formatContractMonth(contractMonth)}
@@ -23,12 +21,11 @@ export function FeaturedContractCard({ contract, isFrontMonth, nowMs, onPress })
 			</View>
 			<QuoteFigure quote={latestQuote} nowMs={nowMs} isOnDark />
 			<Sparkline quotes={quotes} height={64} isOnDark style={styles.sparkline} />
-		</Card>
+		</GradientCard>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { borderWidth: 0, overflow: "hidden" },
 	header: { flexDirection: "row", alignItems: "center" },
 	title: { flex: 1 },
 	sparkline: { marginTop: spacing.md },

@@ -42,7 +42,7 @@ export function QuoteFigure({ quote, nowMs, isCompact = false, isOnDark = false 
 }
 
 const styles = StyleSheet.create({
-	figure: { gap: 2 },
+	figure: { gap: spacing.xs },
 	row: {
 		maxWidth: "100%",
 		flexDirection: "row",

@@ -2,6 +2,7 @@ import { getContractSymbol, listContractMonths } from "@levee/domain";
 import { useEffect } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { SIGNED_NUMBER_KEYBOARD } from "../../constants/keyboards";
+import { getFocusNextProps } from "../../utils/inputProps";
 import { DateField } from "../ui/DateField";
 import { FormCard } from "../ui/FormCard";
 import { InputFrame } from "../ui/InputFrame";
@@ -28,7 +29,7 @@ function listContractOptions(frontMonth, quotedMonths) {
 
 /** The inputs of createQuoteFormSchema, for a react-hook-form `form`. */
 export function QuoteFormFields({ form, frontMonth, quotedMonths }) {
-	const { control, getFieldState, setFocus, trigger } = form;
+	const { control, getFieldState, trigger } = form;
 	const { field: timing } = useController({ control, name: "timing" });
 	const [contractMonth, date] = useWatch({ control, name: ["contractMonth", "date"] });
 
@@ -52,8 +53,7 @@ export function QuoteFormFields({ form, frontMonth, quotedMonths }) {
 				prefix="$"
 				suffix="per cwt"
 				keyboardType="decimal-pad"
-				returnKeyType="next"
-				onSubmitEditing={() => setFocus("change")}
+				{...getFocusNextProps(form, "change")}
 			/>
 			<TextField
 				control={control}

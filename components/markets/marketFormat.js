@@ -34,7 +34,7 @@ export function formatChange(change) {
 }
 
 /** Returns a change as a screen reader says it: "up $0.085". */
-export function describeChange(change) {
+function describeChange(change) {
 	if (change === 0) return "unchanged";
 	return `${change > 0 ? "up" : "down"} ${formatFuturesPrice(Math.abs(change))}`;
 }

@@ -31,10 +31,19 @@ export function parseTimeOfDay(text) {
 	return is24HourTime ? formatHour(hour) : null;
 }
 
+// Futures prices have three decimals and no thousands, so "14,235" from a comma keypad is 14.235.
+function createPriceInputSchema(numberSchema) {
+	return v.pipe(
+		v.string(),
+		v.transform((text) => text.replace(",", ".")),
+		createDecimalInputSchema(numberSchema),
+	);
+}
+
 const priceEntries = {
 	contractMonth: futuresQuoteSchema.entries.contractMonth,
-	price: createDecimalInputSchema(futuresQuoteSchema.entries.price),
-	change: createDecimalInputSchema(futuresQuoteSchema.entries.change),
+	price: createPriceInputSchema(futuresQuoteSchema.entries.price),
+	change: createPriceInputSchema(futuresQuoteSchema.entries.change),
 };
 
 const formValuesSchema = v.variant("timing", [

@@ -43,6 +43,13 @@ test("outputs an earlier quote with its time", () => {
 	});
 });
 
+test("reads a comma before three digits as the decimal separator", () => {
+	expect(v.parse(schema, { ...VALUES, price: "14,235", change: "-1,125" })).toMatchObject({
+		price: 14.235,
+		change: -1.125,
+	});
+});
+
 test("leaves the time of a current quote to the server", () => {
 	expect(v.parse(schema, { ...VALUES, timing: "now", time: "" })).toEqual({
 		contractMonth: "2027-07",

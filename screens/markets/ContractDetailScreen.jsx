@@ -6,7 +6,7 @@ import { formatContractMonth } from "../../components/markets/marketFormat";
 import { MarketsSkeleton } from "../../components/markets/MarketsSkeleton";
 import { PriceDisclaimer } from "../../components/markets/PriceDisclaimer";
 import { useMarketSource } from "../../components/markets/useMarketSource";
-import { EmptyState } from "../../components/ui/EmptyState";
+import { MissingRecordState } from "../../components/ui/MissingRecordState";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
@@ -19,7 +19,7 @@ function describeContract(contractMonth, frontMonth) {
 	return contractMonth === frontMonth ? "Rough rice · front month" : "Rough rice futures";
 }
 
-export function ContractDetailScreen({ navigation, route }) {
+export function ContractDetailScreen({ route }) {
 	const { contractMonth } = route.params;
 	const source = useMarketSource();
 	const contract = useSelector((state) => selectContract(state, contractMonth));
@@ -39,12 +39,10 @@ export function ContractDetailScreen({ navigation, route }) {
 				{contract ? (
 					<ContractPrices contract={contract} nowMs={nowMs} />
 				) : (
-					<EmptyState
+					<MissingRecordState
 						icon="chart-line"
 						title="No price for this month"
 						message="It has not been quoted lately."
-						actionLabel="See other months"
-						onAction={() => navigation.goBack()}
 					/>
 				)}
 				<CashBidsCard nowMs={nowMs} />

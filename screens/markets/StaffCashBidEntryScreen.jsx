@@ -13,7 +13,6 @@ import { FormCard } from "../../components/ui/FormCard";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { SourceBanner } from "../../components/ui/SourceStatus";
 import { TextField } from "../../components/ui/TextField";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
@@ -21,6 +20,7 @@ import { useCollections } from "../../hooks/useCollections";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useServices } from "../../hooks/useServices";
 import { postCashBid } from "../../store/markets/marketThunks";
+import { getFocusNextProps } from "../../utils/inputProps";
 import { createDecimalInputSchema } from "../../utils/inputSchemas";
 
 const formSchema = v.object({
@@ -39,16 +39,18 @@ export function StaffCashBidEntryScreen() {
 	const dispatch = useDispatch();
 	const showToast = useToast();
 	const { createId } = useServices();
-	const source = useCollections(["cashBids"]);
+	// The form does not wait for the list below it.
+	const source = { ...useCollections(["cashBids"]), hasCopy: true };
 	const pageRef = useRef(null);
 	// Kept until a post succeeds, so that a retry cannot create a second bid.
 	const [bidId, setBidId] = useState(() => createId());
 
-	const { control, formState, handleSubmit, reset, setFocus, setValue } = useForm({
+	const form = useForm({
 		mode: "onTouched",
 		resolver: valibotResolver(formSchema),
 		defaultValues: { location: "", price: "" },
 	});
+	const { control, formState, handleSubmit, reset, setFocus, setValue } = form;
 	const priceText = useWatch({ control, name: "price" });
 	useDiscardGuard(formState.isDirty);
 
@@ -75,8 +77,7 @@ export function StaffCashBidEntryScreen() {
 	return (
 		<Screen footer={footer}>
 			<ScreenHeader title="Cash bid" subtitle="Every grower sees it" />
-			<ScrollPage ref={pageRef}>
-				<SourceBanner source={source} offlineMessage="Posting a bid needs a connection." />
+			<ScrollPage ref={pageRef} source={source} offlineMessage="Posting a bid needs a connection.">
 				<FormCard>
 					<TextField
 						control={control}
@@ -86,8 +87,7 @@ export function StaffCashBidEntryScreen() {
 						placeholder="Town or elevator"
 						autoCapitalize="words"
 						autoCorrect={false}
-						returnKeyType="next"
-						onSubmitEditing={() => setFocus("price")}
+						{...getFocusNextProps(form, "price")}
 					/>
 					<TextField
 						control={control}

@@ -13,7 +13,6 @@ import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { SourceBanner } from "../../components/ui/SourceStatus";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
 import { useCollections } from "../../hooks/useCollections";
@@ -26,7 +25,8 @@ export function StaffQuoteEntryScreen() {
 	const dispatch = useDispatch();
 	const showToast = useToast();
 	const { getNowMs } = useServices();
-	const source = useCollections(["futuresQuotes"]);
+	// The form does not wait for the list below it.
+	const source = { ...useCollections(["futuresQuotes"]), hasCopy: true };
 	const { contracts, frontMonth, nowMs } = useOpenContracts();
 	const pageRef = useRef(null);
 
@@ -68,8 +68,11 @@ export function StaffQuoteEntryScreen() {
 	return (
 		<Screen footer={footer}>
 			<ScreenHeader title="Futures quote" subtitle="Every grower sees it" />
-			<ScrollPage ref={pageRef}>
-				<SourceBanner source={source} offlineMessage="Posting a quote needs a connection." />
+			<ScrollPage
+				ref={pageRef}
+				source={source}
+				offlineMessage="Posting a quote needs a connection."
+			>
 				<QuoteFormFields
 					form={form}
 					frontMonth={frontMonth}
