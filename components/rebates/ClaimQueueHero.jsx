@@ -4,9 +4,8 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../constants/tokens";
 import { formatCount, formatMoney } from "../../utils/numberFormat";
 import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
 import { CardStatus } from "../ui/CardStatus";
-import { GradientFill } from "../ui/GradientFill";
+import { GradientCard } from "../ui/GradientCard";
 import { RowCard } from "../ui/RowCard";
 import { SkeletonBlock, SkeletonGroup } from "../ui/Skeleton";
 import { FigureHero } from "./FigureHero";
@@ -18,15 +17,14 @@ export function ClaimQueueHero({ queue }) {
 
 	if (queue.isLoading) {
 		return (
-			<Card style={styles.skeleton}>
-				<GradientFill />
+			<GradientCard style={styles.skeleton}>
 				<SkeletonGroup>
 					<SkeletonBlock isOnDark width="35%" height={12} />
 					<SkeletonBlock isOnDark width="50%" height={34} />
 					<SkeletonBlock isOnDark width="60%" />
 					<SkeletonBlock isOnDark height={44} />
 				</SkeletonGroup>
-			</Card>
+			</GradientCard>
 		);
 	}
 	if (!queue.hasCopy) {
@@ -66,5 +64,5 @@ export function ClaimQueueHero({ queue }) {
 }
 
 const styles = StyleSheet.create({
-	skeleton: { overflow: "hidden", borderWidth: 0, paddingVertical: spacing.xl },
+	skeleton: { paddingVertical: spacing.xl },
 });

@@ -10,13 +10,24 @@ import { ErrorBanner } from "../ui/ErrorBanner";
 import { useToast } from "../ui/ToastProvider";
 import { STAFF_CLAIM_MESSAGES } from "./rebateErrorMessages";
 
-export function DecisionButtons({ claim, canApprove }) {
+/** `progress` is measured from today's invoices. */
+export function DecisionButtons({ claim, program, progress }) {
 	const navigation = useNavigation();
-	const openDecision = (decision) => navigation.navigate("ClaimDecision", { claim, decision });
+	const openDecision = (decision) =>
+		navigation.navigate("ClaimDecision", {
+			claim,
+			program,
+			decision,
+			currentAmount: progress.estimatedAmount,
+		});
 	return (
 		<EqualRow>
 			<Button label="Reject" variant="dangerSecondary" onPress={() => openDecision("rejected")} />
-			<Button label="Approve" disabled={!canApprove} onPress={() => openDecision("approved")} />
+			<Button
+				label="Approve"
+				disabled={!progress.isThresholdMet}
+				onPress={() => openDecision("approved")}
+			/>
 		</EqualRow>
 	);
 }

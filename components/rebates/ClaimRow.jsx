@@ -22,7 +22,7 @@ export const ClaimRow = memo(function ClaimRow({ claim, today }) {
 		>
 			<View style={styles.texts}>
 				<View style={styles.titleRow}>
-					<AppText variant="heading" numberOfLines={2} style={styles.title}>
+					<AppText variant="heading" style={styles.title}>
 						{claim.businessName}
 					</AppText>
 					<AppText variant="heading">

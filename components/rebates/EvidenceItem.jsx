@@ -10,8 +10,8 @@ import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
-import { formatProgress } from "./rebateText";
 import { SectionHeading } from "../ui/SectionHeading";
+import { formatProgress } from "./rebateText";
 
 const MAX_VISIBLE_LINES = 3;
 

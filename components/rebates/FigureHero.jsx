@@ -2,14 +2,12 @@ import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
-import { Card } from "../ui/Card";
-import { GradientFill } from "../ui/GradientFill";
+import { GradientCard } from "../ui/GradientCard";
 
 /** The navy card that leads a screen: a `label`, one large `figure`, a `title` and a `caption`. */
 export function FigureHero({ label, badge, figure, title, caption, children }) {
 	return (
-		<Card style={styles.card}>
-			<GradientFill />
+		<GradientCard style={styles.card}>
 			<View style={styles.labelRow}>
 				<AppText variant="overline" color={colors.onDarkSecondary}>
 					{label}
@@ -26,12 +24,12 @@ export function FigureHero({ label, badge, figure, title, caption, children }) {
 				{caption}
 			</AppText>
 			{children ? <View style={styles.footer}>{children}</View> : null}
-		</Card>
+		</GradientCard>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { gap: 2, overflow: "hidden", borderWidth: 0 },
+	card: { gap: 2 },
 	labelRow: {
 		flexDirection: "row",
 		flexWrap: "wrap",

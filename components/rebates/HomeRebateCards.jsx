@@ -1,49 +1,42 @@
 import { REBATE_DEADLINE_NOTICE_DAYS } from "@levee/domain";
 import { useNavigation } from "@react-navigation/native";
+import { Fragment } from "react";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
+import { spacing } from "../../constants/tokens";
 import { useCollections } from "../../hooks/useCollections";
-import { useNow } from "../../hooks/useNow";
+import { useToday } from "../../hooks/useNow";
+import { useServerNow } from "../../hooks/useServerNow";
 import { REBATE_COLLECTIONS, selectRebatesNearDeadline } from "../../store/rebates/rebateSelectors";
-import { formatMoney } from "../../utils/numberFormat";
 import { Card } from "../ui/Card";
 import { CardStatus } from "../ui/CardStatus";
+import { Divider } from "../ui/Divider";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
-import { RowCard } from "../ui/RowCard";
 import { SkeletonGroup, SkeletonRow } from "../ui/Skeleton";
-import { describeDaysLeft, describeRemainder, getRebateFigures } from "./rebateText";
+import { describeDeadlineRow } from "./deadlineRow";
 
-function describeRow(summary) {
-	const { status, canSubmit } = summary;
-	const amount = formatMoney(getRebateFigures(summary).amount);
-	if (canSubmit && status === "rejected") {
-		return { title: `Resubmit for about ${amount}`, icon: "tag-outline", tone: "poor" };
-	}
-	if (canSubmit) return { title: `Claim about ${amount}`, icon: "tag-outline", tone: "caution" };
-	switch (status) {
-		case "submitted":
-			return { title: `${amount} in review`, icon: "timer-sand", tone: "info" };
-		case "approved":
-		case "paid":
-			return { title: `${amount} ${status}`, icon: "check-circle-outline", tone: "good" };
-		case "upcoming":
-		case "running":
-			return { title: `${describeRemainder(summary)} to go`, icon: "tag-outline", tone: "info" };
-		default:
-			return { title: `${describeRemainder(summary)} short`, icon: "tag-outline", tone: "unknown" };
-	}
-}
+const NO_DEADLINES_ROW = {
+	leading: <IconTile icon="tag-check-outline" tone="good" />,
+	title: "No rebate deadlines",
+	subtitle: `None in the next ${REBATE_DEADLINE_NOTICE_DAYS} days`,
+};
+const NO_COPY_ROW = {
+	leading: <IconTile icon="tag-outline" />,
+	title: "Rebate deadlines",
+	subtitle: `The next ${REBATE_DEADLINE_NOTICE_DAYS} days`,
+};
 
 function DeadlineRow({ summary }) {
 	const navigation = useNavigation();
-	const { program, daysLeft, isClaimOpen } = summary;
-	const { title, icon, tone } = describeRow(summary);
+	const today = useToday();
+	const { title, subtitle, icon, tone } = describeDeadlineRow(summary, today);
 	return (
 		<ListRow
 			leading={<IconTile icon={icon} tone={tone} />}
 			title={title}
-			subtitle={isClaimOpen ? `${program.name} · ${describeDaysLeft(daysLeft)}` : program.name}
-			onPress={() => navigation.navigate("ProgramDetail", { programId: program.id })}
+			subtitle={subtitle}
+			onPress={() => navigation.navigate("ProgramDetail", { programId: summary.program.id })}
 		/>
 	);
 }
@@ -52,7 +45,7 @@ function DeadlineRow({ summary }) {
 export function HomeRebateCards() {
 	const navigation = useNavigation();
 	const source = useCollections(REBATE_COLLECTIONS);
-	const nowMs = useNow();
+	const nowMs = useServerNow();
 	const summaries = useSelector((state) => selectRebatesNearDeadline(state, nowMs));
 
 	if (source.isLoading) {
@@ -64,23 +57,27 @@ export function HomeRebateCards() {
 			</Card>
 		);
 	}
-	const status = <CardStatus source={source} subject="rebates" />;
-	if (!source.hasCopy) return <RowCard>{status}</RowCard>;
 
 	return (
-		<RowCard>
-			{source.isOnline && source.errorCode ? status : null}
-			{summaries.map((summary) => (
-				<DeadlineRow key={summary.program.id} summary={summary} />
-			))}
-			{summaries.length === 0 ? (
+		<Card style={styles.card}>
+			{source.hasCopy && summaries.length > 0 ? (
+				summaries.map((summary, index) => (
+					<Fragment key={summary.program.id}>
+						{index > 0 ? <Divider /> : null}
+						<DeadlineRow summary={summary} />
+					</Fragment>
+				))
+			) : (
 				<ListRow
-					leading={<IconTile icon="tag-check-outline" tone="good" />}
-					title="No rebate deadlines"
-					subtitle={`None in the next ${REBATE_DEADLINE_NOTICE_DAYS} days`}
+					{...(source.hasCopy ? NO_DEADLINES_ROW : NO_COPY_ROW)}
 					onPress={() => navigation.navigate("Rebates")}
 				/>
-			) : null}
-		</RowCard>
+			)}
+			<CardStatus source={source} subject="rebates" />
+		</Card>
 	);
 }
+
+const styles = StyleSheet.create({
+	card: { paddingVertical: spacing.xs },
+});

@@ -21,8 +21,9 @@ import { TitleWithBadge } from "./TitleWithBadge";
 function describeEarnings(summary) {
 	const { terms, amount, isEstimate } = getRebateFigures(summary);
 	const reward = describeReward(terms);
-	if (summary.status === "running" && amount > 0)
+	if (summary.status === "running" && amount > 0) {
 		return `${reward} · ${formatMoney(amount)} so far`;
+	}
 	if (!isEstimate) return `${reward} · ${formatMoney(amount)}`;
 	const isExpected = summary.canSubmit || summary.status === "submitted";
 	return isExpected ? `${reward} · about ${formatMoney(amount)}` : reward;

@@ -45,11 +45,13 @@ export const StaffProgramCard = memo(function StaffProgramCard({ program, phase,
 			<Divider />
 			<View style={styles.facts}>
 				<Fact icon="calendar-range" text={describeProgramDates(program, today)} />
-				<Fact
-					icon="clock-outline"
-					text={`Claim by ${formatShortDate(program.claimDeadline, today)}`}
-				/>
-				<Fact icon="leaf" text={formatCount(program.productIds.length, "product")} />
+				<View style={styles.factRow}>
+					<Fact
+						icon="clock-outline"
+						text={`Claim by ${formatShortDate(program.claimDeadline, today)}`}
+					/>
+					<Fact icon="leaf" text={formatCount(program.productIds.length, "product")} />
+				</View>
 			</View>
 		</Card>
 	);
@@ -57,7 +59,8 @@ export const StaffProgramCard = memo(function StaffProgramCard({ program, phase,
 
 const styles = StyleSheet.create({
 	card: { gap: spacing.md },
-	facts: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg, rowGap: 6 },
+	facts: { gap: 6 },
+	factRow: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg, rowGap: 6 },
 	fact: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 6 },
 	factText: { flexShrink: 1 },
 });

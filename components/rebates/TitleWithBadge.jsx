@@ -8,7 +8,7 @@ export function TitleWithBadge({ title, subtitle, badge }) {
 	return (
 		<View>
 			<View style={styles.row}>
-				<AppText variant="heading" numberOfLines={3} style={styles.title}>
+				<AppText variant="heading" style={styles.title}>
 					{title}
 				</AppText>
 				<Badge {...badge} />

@@ -4,7 +4,7 @@ import {
 	REBATE_DEADLINE_NOTICE_DAYS,
 	sumDecimals,
 } from "@levee/domain";
-import { formatShortDate, getPhoneDate } from "../../utils/dateFormat";
+import { formatCalendarDate, formatShortDate, getPhoneDate } from "../../utils/dateFormat";
 import { formatCount, formatMoney, formatNumber } from "../../utils/numberFormat";
 import { formatQuantity } from "../../utils/quantityFormat";
 
@@ -44,9 +44,19 @@ export function describeThreshold(terms) {
 	return `${terms.basis === "spend" ? "Spend" : "Buy"} ${formatProgress(terms, terms.threshold)}`;
 }
 
+export function preventLineBreaks(text) {
+	return text.replaceAll(" ", "\u00a0");
+}
+
+export function formatUnbrokenDate(date, today) {
+	return preventLineBreaks(formatShortDate(date, today));
+}
+
+/** Returns "Jan 1 to May 31", with both years when the dates are in different ones. */
 export function describeProgramDates({ startDate, endDate }, today) {
-	// No-break spaces keep each date on one line.
-	const formatDate = (date) => formatShortDate(date, today).replaceAll(" ", "\u00a0");
+	const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+	const formatDate = (date) =>
+		isOneYear ? formatUnbrokenDate(date, today) : preventLineBreaks(formatCalendarDate(date));
 	return `${formatDate(startDate)} to ${formatDate(endDate)}`;
 }
 
@@ -95,15 +105,17 @@ export function getClaimActionLabel({ status }) {
 
 /** Returns one line that says what happens next in the program of `summary`. */
 export function describeNextStep(summary, today) {
-	const { program, claim, status, canSubmit, isClaimOpen } = summary;
-	const deadline = formatShortDate(program.claimDeadline, today);
+	const { program, progress, claim, status, canSubmit, isClaimOpen } = summary;
+	const endDate = formatUnbrokenDate(program.endDate, today);
+	const deadline = formatUnbrokenDate(program.claimDeadline, today);
 	switch (status) {
 		case "upcoming":
-			return `Starts ${formatShortDate(program.startDate, today)} · claim by ${deadline}`;
+			return `Starts ${formatUnbrokenDate(program.startDate, today)} · claim by ${deadline}`;
 		case "running":
-			return `${describeRemainder(summary)} to go · claim by ${deadline}`;
+			return `${describeRemainder(summary)} to go by ${endDate} · claim by ${deadline}`;
 		case "ended":
-			return `Ended ${formatShortDate(program.endDate, today)}, ${describeRemainder(summary)} short`;
+			if (progress.invoiceIds.length === 0) return `Ended ${endDate} with no qualifying purchases`;
+			return `Ended ${endDate}, ${describeRemainder(summary)} short`;
 		case "closed":
 			return `Claims closed ${deadline}`;
 		case "claimable":

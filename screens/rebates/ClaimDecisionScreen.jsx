@@ -1,6 +1,13 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
-import { approvedAmountSchema, claimNoteSchema, isDecisionNoteRequired } from "@levee/domain";
-import { useForm } from "react-hook-form";
+import {
+	approvedAmountSchema,
+	claimNoteSchema,
+	countClaimDaysLeft,
+	getRebateDate,
+	isDecisionNoteRequired,
+} from "@levee/domain";
+import { useEffect } from "react";
+import { useForm, useWatch } from "react-hook-form";
 import { useDispatch } from "react-redux";
 import * as v from "valibot";
 import { FigureHero } from "../../components/rebates/FigureHero";
@@ -17,6 +24,7 @@ import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
+import { useServerNow } from "../../hooks/useServerNow";
 import { callServer } from "../../store/serverActions";
 import { createDecimalInputSchema } from "../../utils/inputSchemas";
 import { formatMoney, formatNumber } from "../../utils/numberFormat";
@@ -26,14 +34,12 @@ const DECISION_FORMS = {
 		title: "Approve claim",
 		buttonVariant: "primary",
 		entries: { amountApproved: createDecimalInputSchema(approvedAmountSchema) },
-		noteHint: "Needed only if you change the amount.",
 		noteRequiredMessage: "Tell the grower why the amount is different.",
 	},
 	rejected: {
 		title: "Reject claim",
 		buttonVariant: "danger",
 		entries: {},
-		noteHint: "They can edit and resubmit until the deadline.",
 		noteRequiredMessage: "Tell the grower why the claim is rejected.",
 	},
 };
@@ -48,20 +54,37 @@ function createDecisionSchema(claim, decision) {
 	);
 }
 
-/** `route.params` holds the `claim` as it was reviewed, and the `decision`: "approved" or "rejected". */
+function getNoteHint(decision, isPastDeadline) {
+	if (decision === "approved") return "Needed only if you change the amount.";
+	return isPastDeadline
+		? "The deadline has passed, so they cannot resubmit."
+		: "They can edit and resubmit until the deadline.";
+}
+
+/**
+ * `route.params` holds the `claim` and `program` as they were reviewed, the `currentAmount` that
+ * today's invoices would earn, and the `decision`: "approved" or "rejected".
+ */
 export function ClaimDecisionScreen({ navigation, route }) {
-	const { claim, decision } = route.params;
-	const { title, buttonVariant, noteHint } = DECISION_FORMS[decision];
+	const { claim, program, currentAmount, decision } = route.params;
+	const { title, buttonVariant } = DECISION_FORMS[decision];
+	const isPastDeadline = countClaimDaysLeft(program, getRebateDate(useServerNow())) < 0;
 	const dispatch = useDispatch();
 	const showToast = useToast();
 	// The keyboard leaves a small phone no room for both the amount card and the inputs.
 	const isKeyboardVisible = useIsKeyboardVisible();
-	const { control, handleSubmit, formState } = useForm({
+	const { control, handleSubmit, formState, getFieldState, trigger } = useForm({
 		resolver: valibotResolver(createDecisionSchema(claim, decision)),
 		mode: "onTouched",
 		defaultValues: { amountApproved: formatNumber(claim.amountEstimated, 2), note: "" },
 	});
 	const allowLeaving = useDiscardGuard(formState.isDirty);
+
+	// The error under the note also depends on the amount.
+	const amountText = useWatch({ control, name: "amountApproved" });
+	useEffect(() => {
+		if (getFieldState("note").invalid) trigger("note");
+	}, [amountText, getFieldState, trigger]);
 
 	const decide = useAction(async (values) => {
 		const { id: claimId, submissionCount } = claim;
@@ -72,6 +95,10 @@ export function ClaimDecisionScreen({ navigation, route }) {
 		if (navigation.isFocused()) navigation.pop(2);
 	}, STAFF_CLAIM_MESSAGES);
 
+	const amountHint =
+		currentAmount === claim.amountEstimated
+			? undefined
+			: `Today's invoices and terms would earn ${formatMoney(currentAmount)}.`;
 	const footer = (
 		<>
 			<ErrorBanner message={decide.errorMessage} />
@@ -102,6 +129,7 @@ export function ClaimDecisionScreen({ navigation, route }) {
 							control={control}
 							name="amountApproved"
 							label="Amount to approve"
+							hint={amountHint}
 							prefix="$"
 							keyboardType="decimal-pad"
 						/>
@@ -111,7 +139,7 @@ export function ClaimDecisionScreen({ navigation, route }) {
 						control={control}
 						name="note"
 						label="Note to the grower"
-						hint={noteHint}
+						hint={getNoteHint(decision, isPastDeadline)}
 					/>
 				</FormCard>
 			</ScrollPage>

@@ -23,7 +23,8 @@ import { useAction } from "../../hooks/useAction";
 import { useCollections } from "../../hooks/useCollections";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
-import { useNow, useToday } from "../../hooks/useNow";
+import { useToday } from "../../hooks/useNow";
+import { useServerNow } from "../../hooks/useServerNow";
 import { selectInvoices } from "../../store/purchases/purchaseSelectors";
 import { REBATE_COLLECTIONS, selectRebateSummary } from "../../store/rebates/rebateSelectors";
 import { sendClaim } from "../../store/rebates/rebateThunks";
@@ -41,7 +42,7 @@ export function ClaimEditorScreen({ navigation, route }) {
 	// The keyboard leaves a small phone no room for both the amount card and the inputs.
 	const isKeyboardVisible = useIsKeyboardVisible();
 	const source = useCollections(REBATE_COLLECTIONS);
-	const nowMs = useNow();
+	const nowMs = useServerNow();
 	const today = useToday();
 	const summary = useSelector((state) => selectRebateSummary(state, nowMs, programId));
 	const invoices = useSelector(selectInvoices);
@@ -121,6 +122,7 @@ export function ClaimEditorScreen({ navigation, route }) {
 				invoices={invoices}
 				invoiceRoute="InvoiceDetail"
 				header={header}
+				// On Android, clipping the header detaches the note input and closes its keyboard.
 				removeClippedSubviews={false}
 			/>
 		</Screen>

@@ -3,11 +3,11 @@ import { DecisionButtons, MarkPaidButton } from "../../components/rebates/ClaimR
 import { ClaimReviewHeader } from "../../components/rebates/ClaimReviewHeader";
 import { EvidencePage } from "../../components/rebates/EvidencePage";
 import { useClaimEvidence } from "../../components/rebates/useClaimEvidence";
-import { EmptyState } from "../../components/ui/EmptyState";
+import { MissingRecordState } from "../../components/ui/MissingRecordState";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 
-export function ClaimReviewScreen({ navigation, route }) {
+export function ClaimReviewScreen({ route }) {
 	const source = useClaimEvidence(route.params.claimId);
 	const { evidence } = source;
 	const { claim, program, invoices } = evidence ?? {};
@@ -15,20 +15,19 @@ export function ClaimReviewScreen({ navigation, route }) {
 
 	function renderFooter() {
 		if (claim?.status === "submitted") {
-			return <DecisionButtons claim={claim} canApprove={progress.isThresholdMet} />;
+			return <DecisionButtons claim={claim} program={program} progress={progress} />;
 		}
-		if (claim?.status === "approved")
+		if (claim?.status === "approved") {
 			return <MarkPaidButton claim={claim} onPaid={source.reload} />;
+		}
 		return null;
 	}
 
-	const notFound = (
-		<EmptyState
+	const missingState = (
+		<MissingRecordState
 			icon="tag-off-outline"
 			title="Claim not found"
 			message="The grower has deleted their account, and this claim with it."
-			actionLabel="Go back"
-			onAction={() => navigation.goBack()}
 		/>
 	);
 
@@ -43,7 +42,7 @@ export function ClaimReviewScreen({ navigation, route }) {
 				claim={claim}
 				invoiceRoute="StaffInvoiceDetail"
 				header={evidence ? <ClaimReviewHeader evidence={evidence} progress={progress} /> : null}
-				empty={evidence ? null : notFound}
+				empty={evidence ? null : missingState}
 			/>
 		</Screen>
 	);

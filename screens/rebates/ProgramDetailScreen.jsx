@@ -2,7 +2,6 @@ import { isClaimFrozen } from "@levee/domain";
 import { useSelector } from "react-redux";
 import { ClaimTimeline } from "../../components/rebates/ClaimTimeline";
 import { EvidencePage } from "../../components/rebates/EvidencePage";
-import { ProgramNotFound } from "../../components/rebates/ProgramNotFound";
 import { ProgramTermsCard } from "../../components/rebates/ProgramTermsCard";
 import { RebateHero } from "../../components/rebates/RebateHero";
 import { RebateProgress } from "../../components/rebates/RebateProgress";
@@ -16,10 +15,12 @@ import { AppText } from "../../components/ui/AppText";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { FormCard } from "../../components/ui/FormCard";
+import { MissingRecordState } from "../../components/ui/MissingRecordState";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { useCollections } from "../../hooks/useCollections";
-import { useNow, useToday } from "../../hooks/useNow";
+import { useToday } from "../../hooks/useNow";
+import { useServerNow } from "../../hooks/useServerNow";
 import { selectInvoices } from "../../store/purchases/purchaseSelectors";
 import { REBATE_COLLECTIONS, selectRebateSummary } from "../../store/rebates/rebateSelectors";
 
@@ -41,12 +42,33 @@ function ProgramOverview({ summary }) {
 	);
 }
 
+function NoInvoicesBanner() {
+	return (
+		<Banner
+			tone="unknown"
+			icon="receipt-text-outline"
+			title="No qualifying invoices"
+			message="Purchases of these products between the program's dates appear here."
+		/>
+	);
+}
+
+function MissingProgramState() {
+	return (
+		<MissingRecordState
+			icon="tag-off-outline"
+			title="Program not found"
+			message="This rebate program is not on this phone. Pull down to check again."
+		/>
+	);
+}
+
 export function ProgramDetailScreen({ navigation, route }) {
 	const { programId } = route.params;
 	const source = useCollections(REBATE_COLLECTIONS);
 	// Products supply only names here, so the page does not wait for them.
 	useCollections(["products"]);
-	const nowMs = useNow();
+	const nowMs = useServerNow();
 	const summary = useSelector((state) => selectRebateSummary(state, nowMs, programId));
 	const invoices = useSelector(selectInvoices);
 
@@ -57,14 +79,6 @@ export function ProgramDetailScreen({ navigation, route }) {
 				onPress={() => navigation.navigate("ClaimEditor", { programId })}
 			/>
 		) : null;
-	const noInvoicesBanner = (
-		<Banner
-			tone="unknown"
-			icon="receipt-text-outline"
-			title="No qualifying invoices"
-			message="Purchases of these products between the program's dates appear here."
-		/>
-	);
 
 	return (
 		<Screen footer={claimButton}>
@@ -76,7 +90,7 @@ export function ProgramDetailScreen({ navigation, route }) {
 				claim={isClaimFrozen(summary?.claim) ? summary.claim : null}
 				invoiceRoute="InvoiceDetail"
 				header={summary ? <ProgramOverview summary={summary} /> : null}
-				empty={summary ? noInvoicesBanner : <ProgramNotFound />}
+				empty={summary ? <NoInvoicesBanner /> : <MissingProgramState />}
 			/>
 		</Screen>
 	);

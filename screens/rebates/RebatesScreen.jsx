@@ -1,14 +1,15 @@
 import { useSelector } from "react-redux";
 import { RebateCard, RebateCardSkeleton } from "../../components/rebates/RebateCard";
 import { formatDollars } from "../../components/rebates/rebateText";
-import { SectionHeading } from "../../components/ui/SectionHeading";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { ListPage } from "../../components/ui/ListPage";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
+import { SectionHeading } from "../../components/ui/SectionHeading";
 import { StatTiles } from "../../components/ui/StatTiles";
 import { useCollections } from "../../hooks/useCollections";
-import { useNow, useToday } from "../../hooks/useNow";
+import { useToday } from "../../hooks/useNow";
+import { useServerNow } from "../../hooks/useServerNow";
 import {
 	isPastRebate,
 	REBATE_COLLECTIONS,
@@ -28,7 +29,7 @@ function listItems(summaries) {
 
 export function RebatesScreen({ navigation }) {
 	const source = useCollections(REBATE_COLLECTIONS);
-	const nowMs = useNow();
+	const nowMs = useServerNow();
 	const today = useToday();
 	const summaries = useSelector((state) => selectRebateSummaries(state, nowMs));
 	const totals = useSelector((state) => selectRebateTotals(state, nowMs));

@@ -5,6 +5,7 @@ import { useClaimQueue } from "../../components/rebates/useClaimQueue";
 import { ChipRow } from "../../components/ui/ChipRow";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { ListPage } from "../../components/ui/ListPage";
+import { LoadMoreButton } from "../../components/ui/LoadMoreButton";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { spacing } from "../../constants/tokens";
@@ -60,6 +61,7 @@ export function StaffClaimsScreen() {
 				offlineMessage="This list may be out of date. Decisions need a connection."
 				data={source.records}
 				renderItem={({ item }) => <ClaimRow claim={item} today={today} />}
+				footer={<LoadMoreButton source={source} />}
 				empty={
 					<EmptyState icon="tag-check-outline" title="No claims here" message={emptyMessage} />
 				}

@@ -7,14 +7,14 @@ import { ListPage } from "../../components/ui/ListPage";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { useCollections } from "../../hooks/useCollections";
-import { useNow } from "../../hooks/useNow";
+import { useServerNow } from "../../hooks/useServerNow";
 import { selectPrograms } from "../../store/rebates/rebateSelectors";
 import { formatCount } from "../../utils/numberFormat";
 
 export function StaffProgramsScreen({ navigation }) {
 	const source = useCollections(["rebatePrograms"]);
 	const programs = useSelector(selectPrograms);
-	const today = getRebateDate(useNow());
+	const today = getRebateDate(useServerNow());
 	const hasPrograms = programs.length > 0;
 	const openEditor = () => navigation.navigate("ProgramEditor");
 

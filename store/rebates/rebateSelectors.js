@@ -17,17 +17,30 @@ export function isPastRebate({ status, daysLeft }) {
 	return status === "paid" || (daysLeft < 0 && status !== "submitted" && status !== "approved");
 }
 
-function getSortRank(summary) {
+// The groups of a list, in order.
+const SORT_RANKS = {
+	ready: 0,
+	reachable: 1,
+	awaitingStaff: 2,
+	openWithoutPurchases: 3,
+	endedShort: 4,
+	endedWithoutPurchases: 5,
+	past: 6,
+};
+
+function getSortGroup(summary) {
 	const { status, progress, canSubmit } = summary;
-	if (canSubmit) return 0;
-	if (isPastRebate(summary)) return 4;
-	if (status === "rejected" || (status === "running" && progress.progress > 0)) return 1;
-	return status === "submitted" || status === "approved" ? 2 : 3;
+	const hasPurchases = progress.invoiceIds.length > 0;
+	if (canSubmit) return "ready";
+	if (isPastRebate(summary)) return "past";
+	if (status === "submitted" || status === "approved") return "awaitingStaff";
+	if (status === "ended") return hasPurchases ? "endedShort" : "endedWithoutPurchases";
+	return status === "rejected" || hasPurchases ? "reachable" : "openWithoutPurchases";
 }
 
 function compareSummaries(first, second) {
 	return (
-		getSortRank(first) - getSortRank(second) ||
+		SORT_RANKS[getSortGroup(first)] - SORT_RANKS[getSortGroup(second)] ||
 		Math.abs(first.daysLeft) - Math.abs(second.daysLeft) ||
 		compareNames(first.program.name, second.program.name)
 	);

@@ -58,6 +58,23 @@ test("puts a rebate that needs action before an earlier deadline that needs none
 	]);
 });
 
+test("puts programs that have ended below the threshold after those still open", () => {
+	const running = buildProgramDates(NOW_MS, { end: 5, deadline: 10 });
+	const state = createState([
+		{ id: "ended-without-purchases", deadline: 1, productIds: ["product-2"] },
+		{ id: "ended-short", deadline: 2, threshold: 9000 },
+		{ id: "running-without-purchases", ...running, productIds: ["product-2"] },
+		{ id: "running-short", ...running, threshold: 9000 },
+	]);
+
+	expect(listProgramIds(selectRebatesNearDeadline(state, NOW_MS))).toEqual([
+		"running-short",
+		"running-without-purchases",
+		"ended-short",
+		"ended-without-purchases",
+	]);
+});
+
 test("puts past programs last", () => {
 	const state = createState([
 		{ id: "closed", deadline: -1 },

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@levee/domain";
 import { screen } from "@testing-library/react-native";
 import { buildInvoice, buildInvoiceLine } from "../../dev/fixtures/purchaseFixtures.js";
 import { createPrivateProject } from "../support/privateProject";
@@ -171,6 +172,17 @@ describe("a claim", () => {
 		expect(await screen.findByText("Claim submitted for $156.00")).toBeOnTheScreen();
 	});
 
+	test("is offered by the server's date on a phone whose clock is past the deadline", async () => {
+		const { account, program } = await createRebate({ days: { deadline: 7 } });
+		await launchSignedIn(account, { settings: { clockOffsetMs: 30 * DAY_MS } });
+		await openDrawerItem("Rebates");
+
+		await press(`Submit claim: ${program.name}`);
+		await press("Submit");
+
+		expect(await screen.findByText("Claim submitted for $156.00")).toBeOnTheScreen();
+	});
+
 	test("sends one request for a double tap", async () => {
 		const phone = await openClaimEditor(await createRebate());
 		phone.interceptRequest = (url) => url.endsWith("/submitClaim") && new Promise(() => {});
@@ -229,6 +241,18 @@ describe("Home", () => {
 		await press(/ · 14 days left$/);
 
 		expect(await screen.findByText("How it works")).toBeOnTheScreen();
+	});
+
+	test("says that there is nothing to claim in an ended program without purchases", async () => {
+		await openHome(
+			await createRebate({
+				isPrivate: true,
+				days: { deadline: 7 },
+				programOverrides: { productIds: ["other-product"] },
+			}),
+		);
+
+		expect(await screen.findByText("Nothing to claim")).toBeOnTheScreen();
 	});
 
 	test("omits a deadline 15 days away", async () => {

@@ -1,9 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createUniqueId } from "../../dev/emulators/emulatorAdmin.js";
 import { buildProduct } from "../../dev/fixtures/purchaseFixtures.js";
-import { buildClaim, buildProgram } from "../../dev/fixtures/rebateFixtures.js";
 import { admin } from "../support/admin";
-import { createPrivateProject } from "../support/privateProject";
 import { createRebate, openClaimAsStaff } from "../support/rebateActions";
 import { launchSignedIn } from "../support/testPhone";
 import { answerDialog, pickDate, press, typeInto } from "../support/userActions";
@@ -13,41 +11,6 @@ const createSubmittedClaim = () => createRebate({ claimEvent: { status: "submitt
 async function launchAsStaff() {
 	return launchSignedIn(await admin.createAccount({ role: "staff" }));
 }
-
-describe("the Staff tab", () => {
-	async function launchWithClaims(claimCount) {
-		const project = await createPrivateProject({ role: "staff" });
-		const claims = Array.from({ length: claimCount }, (unused, index) =>
-			buildClaim(buildProgram(), `grower-${index}`),
-		);
-		await project.admin.writeRecords("rebateClaims", claims);
-		await launchSignedIn(project.account, { suite: project.suite });
-	}
-
-	test.each([
-		[0, "All caught up"],
-		[2, "$312.00 claimed"],
-		[31, "30+ claims"],
-	])("with %d submitted claims reads %s", async (claimCount, expectedText) => {
-		await launchWithClaims(claimCount);
-
-		expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-	});
-
-	test.each([
-		["Invoices", /invoices/i],
-		["Products", /products/i],
-		["Futures", /quote/i],
-		["Cash bids", /cash bid/i],
-	])("opens %s", async (label, headingPattern) => {
-		await launchWithClaims(0);
-
-		await press(label);
-
-		expect(await screen.findAllByRole("heading", { name: headingPattern })).not.toHaveLength(0);
-		expect(screen.queryByRole("heading", { name: "Staff" })).toBeNull();
-	});
-});
 
 describe("a claim", () => {
 	test("shows its invoices as evidence", async () => {
@@ -78,6 +41,39 @@ describe("a claim", () => {
 		await press("Approve claim");
 
 		expect(await screen.findByText(/why the amount is different/)).toBeOnTheScreen();
+	});
+
+	test("clears the message under the note when the amount is restored", async () => {
+		await openClaimAsStaff(await createSubmittedClaim());
+		await press("Approve");
+		await typeInto("Amount to approve", "150");
+		await press("Approve claim");
+		await screen.findByText(/why the amount is different/);
+
+		await typeInto("Amount to approve", "156");
+
+		expect(await screen.findByText("Needed only if you change the amount.")).toBeOnTheScreen();
+	});
+
+	test("shows today's amount beside the input when it differs from the claim's", async () => {
+		const rebate = await createSubmittedClaim();
+		await admin.updateRecord("rebatePrograms", rebate.program.id, { rewardValue: 1 });
+		await openClaimAsStaff(rebate);
+
+		await press("Approve");
+
+		expect(await screen.findByLabelText("Amount to approve")).toHaveDisplayValue("156.00");
+		expect(screen.getByText("Today's invoices and terms would earn $52.00.")).toBeOnTheScreen();
+	});
+
+	test("warns that a rejection after the deadline is final", async () => {
+		await openClaimAsStaff(
+			await createRebate({ days: { deadline: -1 }, claimEvent: { status: "submitted" } }),
+		);
+
+		await press("Reject");
+
+		expect(await screen.findByText(/so they cannot resubmit/)).toBeOnTheScreen();
 	});
 
 	test("is approved for an amount typed with a dollar sign and a comma", async () => {

@@ -37,8 +37,9 @@ export async function createRebate({ days, programOverrides, claimEvent, isPriva
 		lines: [buildInvoiceLine({ productId: product.id, qty: 100, unitPrice: 52 })],
 	});
 	const history = [{ status: "submitted", at: Date.now() }];
-	if (claimEvent && claimEvent.status !== "submitted")
+	if (claimEvent && claimEvent.status !== "submitted") {
 		history.push({ ...claimEvent, at: Date.now() });
+	}
 	const claim = buildClaim(program, uid, {
 		businessName,
 		invoiceIds: [invoice.id],
