@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useServices } from "./useServices";
 
 /** While `isEnabled` and the screen is focused, Android's back button calls `onBack` and stays. */
-export function useBackHandler(onBack, isEnabled) {
+export function useBackHandler(onBack, isEnabled = true) {
 	const { addBackListener } = useServices();
 	const isActive = useIsFocused() && isEnabled;
 	const handleBack = useEffectEvent(onBack);

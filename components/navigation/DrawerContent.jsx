@@ -9,7 +9,7 @@ import { useSyncSummary } from "../sync/useSyncSummary";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Icon } from "../ui/Icon";
-import { LeveeMark } from "../ui/LeveeMark";
+import { LeveeWordmark } from "../ui/LeveeWordmark";
 import { Touchable } from "../ui/Touchable";
 
 const DRAWER_ITEMS = [
@@ -67,12 +67,7 @@ export function DrawerContent({ navigation }) {
 					<Icon name="chevron-right" size={20} color={colors.onDarkMuted} />
 				</Touchable>
 			))}
-			<View style={styles.brand}>
-				<LeveeMark size={30} />
-				<AppText variant="stat" color={colors.onDark}>
-					Levee
-				</AppText>
-			</View>
+			<LeveeWordmark style={styles.brand} />
 		</ScrollView>
 	);
 }
@@ -95,11 +90,5 @@ const styles = StyleSheet.create({
 	item: { minHeight: sizes.button, flexDirection: "row", alignItems: "center", gap: spacing.md },
 	iconTile: { padding: 10, borderRadius: radii.tile, backgroundColor: colors.onDarkFill },
 	itemLabel: { flex: 1 },
-	brand: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: spacing.sm,
-		marginTop: "auto",
-		paddingTop: spacing.xl,
-	},
+	brand: { marginTop: "auto", paddingTop: spacing.xl },
 });

@@ -4,11 +4,11 @@ import {
 	BottomSheetModal,
 	BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../../constants/tokens";
-import { useServices } from "../../hooks/useServices";
+import { useBackHandler } from "../../hooks/useBackHandler";
 import { AppText } from "./AppText";
 import { IsInsideSheetContext } from "./BareTextInput";
 import { IconButton } from "./IconButton";
@@ -34,23 +34,17 @@ function ModalContainer({ children }) {
 function SheetModal({ onClose, children, ...modalProps }) {
 	const modalRef = useRef(null);
 	const isMountedRef = useRef(false);
-	const { addBackListener } = useServices();
 	const { top } = useSafeAreaInsets();
-	const closeOnBack = useEffectEvent(onClose);
+	useBackHandler(onClose);
 
 	useEffect(() => {
 		isMountedRef.current = true;
 		Keyboard.dismiss();
 		modalRef.current.present();
-		const subscription = addBackListener(() => {
-			closeOnBack();
-			return true;
-		});
 		return () => {
 			isMountedRef.current = false;
-			subscription.remove();
 		};
-	}, [addBackListener]);
+	}, []);
 
 	// The dismissal that follows an unmount must not close the sheet that replaced this one.
 	function handleDismiss() {

@@ -3,7 +3,7 @@ import { isCalendarDate } from "./calendarDates.js";
 
 // Schema messages appear beside form inputs, so they are in the user's words.
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 /** A document id. The pattern excludes "/", so an id cannot address another path. */
 export const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]{0,127}$/));
