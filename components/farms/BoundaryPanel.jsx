@@ -30,7 +30,7 @@ export function BoundaryPanel({ fieldName, draft, status, units, edits, onUse })
 						numberOfLines={1}
 						adjustsFontSizeToFit
 					>
-						{formatAreaValue(status.acres, units)}
+						{status.acres === null ? "–" : formatAreaValue(status.acres, units)}
 						<AppText variant="input" color={colors.textSecondary} style={styles.unit}>
 							{` ${AREA_UNIT_NAMES[units].noun}`}
 						</AppText>

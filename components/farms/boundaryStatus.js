@@ -22,10 +22,10 @@ function describeRangeError(acres, units) {
 
 /**
  * Returns `{ acres, crossingEdges, errorMessage, isUsable }` for the editor. An outline with too few
- * corners is unfinished: not usable, and not an error. `acres` is 0 when it cannot be measured.
+ * corners is unfinished: not usable, and not an error. `acres` is null without a measurement.
  */
 export function getBoundaryStatus(outline, units) {
-	const { error, acres = 0, crossingEdges = [] } = measureBoundary(outline);
+	const { error, acres = null, crossingEdges = [] } = measureBoundary(outline);
 	const errorMessage = error
 		? (ERROR_MESSAGES[error] ?? null)
 		: describeRangeError(roundAcres(acres), units);

@@ -37,6 +37,7 @@ function convertToViewport(region, width) {
  * - `corners` position the markers and `outline` the polygon. They differ during a drag, when the
  *   native map owns the marker's position.
  * - `onTap(point, viewport)` also fires for a tap on a corner on iOS.
+ * - `neighbors`: the fields to draw for reference, read once.
  * - `onCornerPress(index)`, `onCornerDrag(index, point)` and `onCornerDrop(index, point)`.
  */
 export function BoundaryMap({
@@ -55,6 +56,7 @@ export function BoundaryMap({
 }) {
 	const { width } = useWindowDimensions();
 	const [initialCamera] = useState(camera);
+	const [initialNeighbors] = useState(neighbors);
 	const [isReady, setIsReady] = useState(false);
 	const mapRef = useRef(null);
 	const regionRef = useRef(convertToRegion(camera));
@@ -74,8 +76,9 @@ export function BoundaryMap({
 		regionRef.current = region;
 	}
 
-	const coordinates = outline.map(convertToCoordinate);
-	const outlineStyle = isInvalid ? MAP_SHAPE_STYLES.invalid : MAP_SHAPE_STYLES.valid;
+	// On Android, a child inserted before another overwrites it in the native list, and a later removal
+	// leaves a stale shape or throws (react-native-maps issue 5977). So children are only appended: the
+	// neighbors are constant, markers are keyed by index, and the shapes remount with the corner count.
 	return (
 		<MapView
 			ref={mapRef}
@@ -96,11 +99,33 @@ export function BoundaryMap({
 			onPress={handlePress}
 			style={[StyleSheet.absoluteFill, { bottom: -bottomOverlap }]}
 		>
-			<NeighborPolygons neighbors={neighbors} />
-			{outline.length === 2 ? <Polyline coordinates={coordinates} {...outlineStyle} /> : null}
-			{outline.length > 2 ? (
-				<Polygon coordinates={coordinates} zIndex={1} {...outlineStyle} />
-			) : null}
+			<NeighborPolygons neighbors={initialNeighbors} />
+			{corners.map((corner, index) => (
+				<CornerMarker
+					key={index}
+					index={index}
+					corner={corner}
+					isSelected={index === selectedIndex}
+					{...cornerHandlers}
+				/>
+			))}
+			<OutlineShapes
+				key={corners.length}
+				outline={outline}
+				crossingEdges={crossingEdges}
+				isInvalid={isInvalid}
+			/>
+		</MapView>
+	);
+}
+
+function OutlineShapes({ outline, crossingEdges, isInvalid }) {
+	if (outline.length < 2) return null;
+	const Shape = outline.length === 2 ? Polyline : Polygon;
+	const shapeStyle = isInvalid ? MAP_SHAPE_STYLES.invalid : MAP_SHAPE_STYLES.valid;
+	return (
+		<>
+			<Shape coordinates={outline.map(convertToCoordinate)} zIndex={1} {...shapeStyle} />
 			{crossingEdges.map((edge, index) => (
 				<Polyline
 					key={index}
@@ -109,17 +134,7 @@ export function BoundaryMap({
 					{...MAP_SHAPE_STYLES.crossingEdge}
 				/>
 			))}
-			{corners.map((corner, index) => (
-				<CornerMarker
-					// Android keeps a bitmap of a marker's view, so a new appearance needs a new marker.
-					key={`${index}/${index === selectedIndex}`}
-					index={index}
-					corner={corner}
-					isSelected={index === selectedIndex}
-					{...cornerHandlers}
-				/>
-			))}
-		</MapView>
+		</>
 	);
 }
 
@@ -141,12 +156,24 @@ const CornerMarker = memo(function CornerMarker({
 	onCornerDrag,
 	onCornerDrop,
 }) {
+	const markerRef = useRef(null);
+	const wasSelectedRef = useRef(isSelected);
+
+	useEffect(() => {
+		// Android shows a bitmap of the marker's view, which a change of style does not refresh.
+		if (isSelected !== wasSelectedRef.current) markerRef.current.redraw();
+		wasSelectedRef.current = isSelected;
+	}, [isSelected]);
+
 	return (
 		<Marker
+			ref={markerRef}
 			accessibilityLabel={`Corner ${index + 1}`}
 			coordinate={convertToCoordinate(corner)}
 			anchor={CENTER_ANCHOR}
 			draggable
+			// Apple Maps otherwise needs a tap on the marker before it can be dragged.
+			isPreselected
 			stopPropagation
 			onPress={() => onCornerPress(index)}
 			onDrag={({ nativeEvent }) => onCornerDrag(index, convertToPoint(nativeEvent.coordinate))}

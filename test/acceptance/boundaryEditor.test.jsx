@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import MapView, { Polygon, Polyline } from "react-native-maps";
+import MapView, { Marker, Polygon, Polyline } from "react-native-maps";
 import { buildBoundary, REFERENCE_BOUNDARY } from "../../dev/fixtures/farmFixtures.js";
 import { admin } from "../support/admin";
 import {
@@ -31,6 +31,21 @@ async function openMapOfField(fieldValues = MAPPED_FIELD) {
 	await openFieldEditor();
 	await openBoundaryEditor("Edit boundary");
 	return launched;
+}
+
+function getMapFeatures() {
+	return screen
+		.UNSAFE_getByType(MapView)
+		.findAll((node) => [Marker, Polygon, Polyline].includes(node.type))
+		.map((node) => node.instance);
+}
+
+/** Runs `edit`, and resolves to whether it mounted a map feature before one that stayed mounted. */
+async function checkForInsertion(edit) {
+	const previousFeatures = new Set(getMapFeatures());
+	await edit();
+	const wasMounted = getMapFeatures().map((feature) => previousFeatures.has(feature));
+	return wasMounted.includes(false) && wasMounted.indexOf(false) < wasMounted.lastIndexOf(true);
 }
 
 test("check 2: a field with 4 boundary points is saved with acres within 1% of the reference", async () => {
@@ -66,6 +81,33 @@ test("crossing edges are drawn at once and block the boundary", async () => {
 	expect(screen.getByText("Edges cross. Drag a corner or undo.")).toBeOnTheScreen();
 	expect(screen.UNSAFE_getAllByType(Polyline)).toHaveLength(2);
 	expect(screen.getByRole("button", { name: "Use this boundary" })).toBeDisabled();
+});
+
+test("crossing edges show no area", async () => {
+	await openEmptyMap();
+
+	await tapMap([first, third, second, fourth]);
+
+	expect(screen.getByText("– acres")).toBeOnTheScreen();
+});
+
+test("edits only append map features, because Android's map cannot insert one", async () => {
+	await openEmptyMap({ fieldValues: [MAPPED_FIELD] });
+	const edits = [
+		...[first, third, second, fourth].map((corner) => () => tapMap([corner])),
+		() => emitCornerEvent(2, "onPress", third),
+		() => press("Remove corner"),
+		() => press("Undo"),
+		() => emitCornerEvent(2, "onDragEnd", { lat: 34.498, lon: -91.548 }),
+		() => press("Clear corners"),
+	];
+
+	const insertingEditIndexes = [];
+	for (const [index, edit] of edits.entries()) {
+		if (await checkForInsertion(edit)) insertingEditIndexes.push(index);
+	}
+
+	expect(insertingEditIndexes).toEqual([]);
 });
 
 test("a boundary under 0.1 acres is refused with the reason", async () => {
