@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { useSelector } from "react-redux";
 import { selectIsOnline } from "../store/sync/syncSlice";
 import { useRefresh } from "./useRefresh";
+import { useResumeEffect } from "./useResumeEffect";
 import { useServices } from "./useServices";
 
 const PAGE_SIZE = 30;
@@ -46,12 +47,8 @@ export function usePagedQuery(query) {
 	const { records, nextCursor, errorCode } = isCurrent ? result : EMPTY_RESULT;
 
 	// Reads as many records as are showing, so that a return from a row keeps the scroll position.
-	const reloadRecords = useEffectEvent(() =>
-		loadPage(null, Math.max(records.length, query.pageSize ?? PAGE_SIZE)),
-	);
-	useEffect(() => {
-		if (isFocused && isOnline) reloadRecords();
-	}, [isFocused, isOnline, query]);
+	const reloadRecords = () => loadPage(null, Math.max(records.length, query.pageSize ?? PAGE_SIZE));
+	useResumeEffect(reloadRecords, isFocused && isOnline, query);
 	const { isRefreshing, refresh } = useRefresh(() => loadPage(null));
 
 	async function loadMore() {

@@ -5,9 +5,9 @@ import { selectIsOnline } from "../store/sync/syncSlice";
 
 /**
  * Runs `effect` on mount, when the connection changes, when the app comes to the foreground, and
- * when `isEnabled` turns true.
+ * when `isEnabled` turns true or `key` changes.
  */
-export function useResumeEffect(effect, isEnabled = true) {
+export function useResumeEffect(effect, isEnabled = true, key = null) {
 	const isOnline = useSelector(selectIsOnline);
 	const runEffect = useEffectEvent(effect);
 
@@ -18,5 +18,5 @@ export function useResumeEffect(effect, isEnabled = true) {
 			if (appState === "active") runEffect();
 		});
 		return () => subscription.remove();
-	}, [isEnabled, isOnline]);
+	}, [isEnabled, isOnline, key]);
 }

@@ -1,5 +1,6 @@
 import { ScrollView } from "react-native";
 import { SourceBanner, SourcePlaceholder } from "./SourceStatus";
+import { useFocusedInputScroll } from "./useFocusedInputScroll";
 import { usePageProps } from "./usePageProps";
 
 /**
@@ -7,6 +8,7 @@ import { usePageProps } from "./usePageProps";
  * and failed states.
  */
 export function ScrollPage({
+	ref,
 	source,
 	skeleton,
 	offlineMessage,
@@ -15,9 +17,10 @@ export function ScrollPage({
 	...scrollProps
 }) {
 	const pageProps = usePageProps({ source, hasFloatingButton });
+	const inputScrollProps = useFocusedInputScroll(ref);
 	const hasContent = !source || source.hasCopy;
 	return (
-		<ScrollView {...pageProps} {...scrollProps}>
+		<ScrollView {...pageProps} {...inputScrollProps} {...scrollProps}>
 			{source?.hasCopy ? <SourceBanner source={source} offlineMessage={offlineMessage} /> : null}
 			{hasContent ? children : <SourcePlaceholder source={source} skeleton={skeleton} />}
 		</ScrollView>

@@ -32,6 +32,7 @@ export function createBrowserServices(settings) {
 		createId: () => crypto.randomUUID(),
 		openSystemSettings: () => window.alert("On a phone, this opens Levee's system settings."),
 		addBackListener: () => ({ remove() {} }),
+		getFocusedInput: () => null,
 		views: {
 			BoundaryMap: PreviewBoundaryMap,
 			DatePicker: PreviewDatePicker,

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
-import { BackHandler, Linking } from "react-native";
+import { BackHandler, Linking, TextInput } from "react-native";
 import { BoundaryMap } from "./BoundaryMap";
 import { DatePicker } from "./DatePicker";
 import { locationService } from "./locationService";
@@ -21,6 +21,7 @@ export function createDeviceServices() {
 		createId: randomUUID,
 		openSystemSettings: () => Linking.openSettings(),
 		addBackListener: (listener) => BackHandler.addEventListener("hardwareBackPress", listener),
+		getFocusedInput: () => TextInput.State.currentlyFocusedInput(),
 		views: { BoundaryMap, DatePicker, SheetTextInput: BottomSheetTextInput },
 	};
 }
