@@ -21,11 +21,13 @@ export function usePagedQuery(query) {
 	const [result, setResult] = useState(EMPTY_RESULT);
 	const [isLoadingMore, setIsLoadingMore] = useState(false);
 	const latestRequestRef = useRef(0);
+	const pendingCountRef = useRef(0);
 
 	async function loadPage(cursor, pageSize = query.pageSize ?? PAGE_SIZE) {
 		const requestNumber = ++latestRequestRef.current;
 		const updateResult = (update) =>
 			requestNumber === latestRequestRef.current && setResult(update);
+		pendingCountRef.current += 1;
 		try {
 			const page = await database.getPage({ ...query, cursor, pageSize });
 			updateResult((current) => ({
@@ -41,6 +43,7 @@ export function usePagedQuery(query) {
 				errorCode: error.code,
 			}));
 		}
+		pendingCountRef.current -= 1;
 	}
 
 	const isCurrent = result.query === query;
@@ -52,7 +55,9 @@ export function usePagedQuery(query) {
 	const { isRefreshing, refresh } = useRefresh(() => loadPage(null));
 
 	async function loadMore() {
-		if (!nextCursor || isLoadingMore) return;
+		// The list asks again whenever its footer changes, which after a failure would never end. A
+		// further page must not overtake a reload either.
+		if (!nextCursor || !isOnline || errorCode || pendingCountRef.current > 0) return;
 		setIsLoadingMore(true);
 		await loadPage(nextCursor);
 		setIsLoadingMore(false);

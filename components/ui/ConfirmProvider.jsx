@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from "react";
+import { createContext, useCallback, useContext, useEffect, useState } from "react";
 import { Keyboard, Modal, StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/tokens";
 import { AppText } from "./AppText";
@@ -22,6 +22,9 @@ export function ConfirmProvider({ children }) {
 		Keyboard.dismiss();
 		return new Promise((resolve) => setRequest({ options, resolve }));
 	}, []);
+
+	// A request that a later one replaces counts as declined. An answered one has already resolved.
+	useEffect(() => () => request?.resolve(false), [request]);
 
 	function handleAnswer(isConfirmed) {
 		setRequest(null);

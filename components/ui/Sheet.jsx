@@ -4,6 +4,7 @@ import {
 	BottomSheetModal,
 	BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -45,6 +46,12 @@ function SheetModal({ onClose, children, ...modalProps }) {
 			isMountedRef.current = false;
 		};
 	}, []);
+
+	// A sheet lies above every screen, so it must close when a reminder's tap opens another.
+	const isFocused = useIsFocused();
+	useEffect(() => {
+		if (!isFocused) onClose();
+	}, [isFocused, onClose]);
 
 	// The dismissal that follows an unmount must not close the sheet that replaced this one.
 	function handleDismiss() {

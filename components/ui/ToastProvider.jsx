@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, spacing } from "../../constants/tokens";
 import { playErrorHaptic, playSuccessHaptic } from "../../utils/haptics";
@@ -25,6 +25,8 @@ export function ToastProvider({ children }) {
 	const showToast = useCallback((message, { isError = false } = {}) => {
 		if (isError) playErrorHaptic();
 		else playSuccessHaptic();
+		// An open keyboard would cover the toast.
+		Keyboard.dismiss();
 		AccessibilityInfo.announceForAccessibility(message);
 		setToast({ message, isError });
 	}, []);

@@ -47,16 +47,17 @@ export function correctEditTime(entry, { skewMs, serverTime }) {
 /** Adopts a copy that was pulled from the server or accepted by it. */
 export function addServerCopy(entry, record) {
 	const known = entry?.server;
-	// A pull's response can arrive after the acknowledgement of a later push.
-	const isOlder = known && known.updatedAt > record.updatedAt;
+	// Pulls run in order, but a pull and a push can answer in either. Only a pulled copy has `syncedAt`.
+	const areBothPulled = known?.syncedAt && record.syncedAt;
+	const isOlder = known && !areBothPulled && known.updatedAt > record.updatedAt;
 	const isSame =
-		known?.syncedAt && known.syncedAt === record.syncedAt && known.updatedAt === record.updatedAt;
+		areBothPulled && known.syncedAt === record.syncedAt && known.updatedAt === record.updatedAt;
 	if (isOlder || isSame) return entry;
 	return dropSupersededEdit({ server: record, edit: entry?.edit ?? null });
 }
 
 export function setEditRejected(entry, isRejected) {
-	return entry.edit ? { ...entry, edit: { ...entry.edit, isRejected } } : entry;
+	return { ...entry, edit: { ...entry.edit, isRejected } };
 }
 
 /** Returns null when the server has no copy to go back to. */

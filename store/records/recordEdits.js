@@ -40,10 +40,17 @@ export function deleteRecords(collectionName, ids) {
 		);
 }
 
+/** Does nothing when the edit has been retried, replaced or discarded since it was shown. */
+function changeRejectedEntry(collectionName, id, change) {
+	return changeEntries(collectionName, (entries) =>
+		entries[id]?.edit?.isRejected ? [[id, change(entries[id])]] : [],
+	);
+}
+
 export function retryRejectedEdit(collectionName, id) {
 	return async (dispatch) => {
 		await dispatch(
-			changeEntries(collectionName, (entries) => [[id, setEditRejected(entries[id], false)]]),
+			changeRejectedEntry(collectionName, id, (entry) => setEditRejected(entry, false)),
 		);
 		await dispatch(pushEdits());
 	};
@@ -51,5 +58,5 @@ export function retryRejectedEdit(collectionName, id) {
 
 /** Goes back to the server's copy, or removes a record that the server never had. */
 export function discardEdit(collectionName, id) {
-	return changeEntries(collectionName, (entries) => [[id, removeEdit(entries[id])]]);
+	return changeRejectedEntry(collectionName, id, removeEdit);
 }

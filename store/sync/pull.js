@@ -21,9 +21,11 @@ function createTimeCursor(instantMs) {
 	return { seconds: Math.floor(instantMs / SECOND_MS), nanoseconds: 0, id: null };
 }
 
-function getStartCursor(checkpoint, retentionMs, nowMs) {
-	if (checkpoint.cursor) return checkpoint.cursor;
-	return retentionMs ? createTimeCursor(nowMs - retentionMs) : null;
+/** Resolves to the cursor of a first pull: the start of the retained history, or null for all. */
+async function findFirstCursor(dispatch, retentionMs, phoneNowMs) {
+	if (!retentionMs) return null;
+	const clock = await dispatch(measureServerClock()).catch(() => null);
+	return createTimeCursor((clock?.serverTime ?? phoneNowMs) - retentionMs);
 }
 
 /** Resolves to a cursor before which every write had committed at `startedAt`, or to null. */
@@ -49,7 +51,7 @@ function pullPages(collectionName) {
 		const filters = ownerKey ? [[ownerKey, "==", uid]] : [];
 		const checkpoint = await readCheckpoint(accountStorage, collectionName);
 		const startedAt = getNowMs();
-		let cursor = getStartCursor(checkpoint, retentionMs, startedAt);
+		let cursor = checkpoint.cursor ?? (await findFirstCursor(dispatch, retentionMs, startedAt));
 		let storedCursor = checkpoint.cursor;
 		let committedCursor;
 		let isLastPage = false;

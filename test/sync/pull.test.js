@@ -1,5 +1,6 @@
-import { HOUR_MS, SECOND_MS } from "@levee/domain";
+import { DAY_MS, HOUR_MS, SECOND_MS } from "@levee/domain";
 import { Timestamp } from "firebase/firestore/lite";
+import { createUniqueId } from "../../dev/emulators/emulatorAdmin.js";
 import { buildFarm, buildField } from "../../dev/fixtures/farmFixtures.js";
 import { pullCollection } from "../../store/sync/pull";
 import { admin } from "../support/admin";
@@ -108,3 +109,26 @@ test.each(["{", "7", '{"cursor":{"seconds":"x"}}'])(
 		expect(phone.getRecords("fields")).toHaveLength(3);
 	},
 );
+
+test("pulls recent cash bids on a phone whose clock is years ahead", async () => {
+	const { phone } = await setUpAccount(0);
+	const bid = { id: createUniqueId(), deletedAt: 1 };
+	await admin.writeRecords("cashBids", [bid]);
+	phone.skewMs = 1200 * DAY_MS;
+
+	await phone.dispatch(pullCollection("cashBids"));
+
+	expect(phone.downloadCount).toBeGreaterThan(0);
+});
+
+test("adopts a later server write that has an earlier updatedAt", async () => {
+	const { phone, farm } = await setUpAccount(0);
+	const claim = { id: createUniqueId(), growerId: farm.ownerId, note: "first", updatedAt: 2 };
+	await admin.writeRecords("rebateClaims", [claim]);
+	await phone.dispatch(pullCollection("rebateClaims"));
+
+	await admin.updateRecord("rebateClaims", claim.id, { note: "second", updatedAt: 1 });
+	await phone.dispatch(pullCollection("rebateClaims"));
+
+	expect(phone.getRecord("rebateClaims", claim.id).note).toBe("second");
+});

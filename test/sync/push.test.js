@@ -117,3 +117,13 @@ test("rejects a save that storage refuses, and leaves the store unchanged", asyn
 	await expect(phone.save("farms", farm)).rejects.toMatchObject({ code: "storage-failed" });
 	expect(phone.getRecords("farms")).toEqual([]);
 });
+
+test("does not discard an edit that is only pending", async () => {
+	const { phone, farm } = await setUpPhone();
+	phone.setConnection("offline");
+	await phone.save("farms", farm);
+
+	await phone.dispatch(discardEdit("farms", farm.id));
+
+	expect(phone.getRecord("farms", farm.id).syncStatus).toBe("pending");
+});
