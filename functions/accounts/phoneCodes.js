@@ -1,7 +1,5 @@
 import {
-	BUSINESS_TIME_ZONE,
 	DAY_MS,
-	getCalendarDate,
 	HOUR_MS,
 	MINUTE_MS,
 	PHONE_CODE_LENGTH,
@@ -11,13 +9,14 @@ import {
 import { Timestamp } from "firebase-admin/firestore";
 import { createHmac, randomBytes, randomInt, timingSafeEqual } from "node:crypto";
 import { createRefusal } from "../callable.js";
+import { takeQuotaInTransaction } from "../rateLimit.js";
 
 export const CODE_LIFETIME_MS = PHONE_CODE_LIFETIME_MINUTES * MINUTE_MS;
 export const RESEND_DELAY_MS = 30 * SECOND_MS;
 const PROOF_LIFETIME_MS = 30 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 const MAX_HOURLY_SEND_COUNT = 5;
-const MAX_DAILY_SEND_COUNT = 1000;
+const DAILY_SEND_QUOTA = { key: "phoneCodes", limit: 1000, windowMs: DAY_MS };
 
 function createSendRefusal(reason, retryAfterMs) {
 	const message = `${reason}: retryAfterMs=${retryAfterMs}`;
@@ -50,23 +49,16 @@ export function createPhoneCodeStore({ db, getNowMs, getPhoneCodeKey }) {
 	function issueCode(phone) {
 		const nowMs = getNowMs();
 		const codeRef = getCodeRef(phone);
-		const dailyRef = db.doc(`rateLimits/phoneCodes-${getCalendarDate(nowMs, BUSINESS_TIME_ZONE)}`);
 		const code = String(randomInt(10 ** PHONE_CODE_LENGTH)).padStart(PHONE_CODE_LENGTH, "0");
 
 		return db.runTransaction(async (transaction) => {
-			const [stored, daily] = await transaction.getAll(codeRef, dailyRef);
+			const stored = await transaction.get(codeRef);
 			const sendTimes = (stored.get("sendTimes") ?? []).filter((time) => nowMs - time < HOUR_MS);
 			assertNumberQuota(sendTimes, nowMs);
-			const dailyCount = daily.get("count") ?? 0;
-			if (dailyCount >= MAX_DAILY_SEND_COUNT) {
-				const message = `MAX_DAILY_SEND_COUNT=${MAX_DAILY_SEND_COUNT} is reached`;
-				throw createRefusal("resource-exhausted", "dailySendLimit", message);
-			}
+			const quota = await takeQuotaInTransaction(db, transaction, { ...DAILY_SEND_QUOTA, nowMs });
+			if (quota.grantedCount === 0)
+				throw createSendRefusal("dailySendLimit", quota.resetsAt - nowMs);
 
-			transaction.set(dailyRef, {
-				count: dailyCount + 1,
-				expiresAt: Timestamp.fromMillis(nowMs + 2 * DAY_MS),
-			});
 			transaction.set(codeRef, {
 				code: {
 					hash: calculateHash(phone, code),

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@levee/domain";
+import { Timestamp } from "firebase-admin/firestore";
 import crypto from "node:crypto";
 import { createPhoneCodeServer, TEST_PHONE } from "../support/phoneCodeServer";
 
@@ -22,6 +23,13 @@ async function requestCodes(server, sendCount) {
 
 function createFailingServer(sendText) {
 	return createPhoneCodeServer({ getSmsGateway: () => ({ sendText }) });
+}
+
+async function createServerWithDailyCount(usedCount) {
+	const server = createPhoneCodeServer();
+	const expiresAt = Timestamp.fromMillis(server.nowMs + DAY_MS);
+	await server.db.doc("rateLimits/phoneCodes").set({ usedCount, expiresAt });
+	return server;
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -153,12 +161,19 @@ describe("requestPhoneCode", () => {
 	});
 
 	test("stops at 1,000 sends a day over all numbers, until the next day", async () => {
-		const server = createPhoneCodeServer({ nowMs: Date.parse("2027-06-08T12:00:00-05:00") });
-		await server.writeRecords("rateLimits", [{ id: "phoneCodes-2027-06-08", count: 999 }]);
+		const server = await createServerWithDailyCount(999);
 
 		expect(await getOutcome(server.requestCode("+18705550101"))).toBe("accepted");
 		expect(await getOutcome(server.requestCode("+18705550102"))).toBe("dailySendLimit");
 		server.nowMs += DAY_MS;
+		expect(await getOutcome(server.requestCode("+18705550102"))).toBe("accepted");
+	});
+
+	test("does not count a refused resend against the daily limit", async () => {
+		const server = await createServerWithDailyCount(998);
+		await server.requestCode();
+		await getOutcome(server.requestCode());
+
 		expect(await getOutcome(server.requestCode("+18705550102"))).toBe("accepted");
 	});
 
