@@ -15,13 +15,16 @@ function getFireTime(date, dayCount) {
 
 const formatDay = (date) => formatCalendarDate(date, "EEEE, MMM d");
 
+// A reminder can fire after a payment or a claim that this phone has not pulled, so its text must
+// hold in both cases.
+
 function createRebateReminders({ program, progress, canSubmit }) {
 	const deadline = formatDay(program.claimDeadline);
 	return REBATE_NOTICE_DAYS.map((dayCount) => ({
 		id: `rebate-${program.id}-${dayCount}`,
 		title: dayCount === 1 ? "Rebate deadline tomorrow" : `Rebate deadline in ${dayCount} days`,
 		body: canSubmit
-			? `${program.name}: claim about ${formatMoney(progress.estimatedAmount)} by ${deadline}.`
+			? `${program.name}: if you have not yet, claim about ${formatMoney(progress.estimatedAmount)} by ${deadline}.`
 			: `${program.name}: claims close ${deadline}. See where you stand.`,
 		fireAt: getFireTime(program.claimDeadline, dayCount),
 		route: { name: "ProgramDetail", params: { programId: program.id } },
@@ -31,8 +34,8 @@ function createRebateReminders({ program, progress, canSubmit }) {
 function createInvoiceReminder({ id, number, total, dueDate }) {
 	return {
 		id: `invoice-${id}`,
-		title: `Invoice due in ${INVOICE_NOTICE_DAYS} days`,
-		body: `${number} for ${formatMoney(total)} is due ${formatDay(dueDate)}.`,
+		title: `Invoice due date in ${INVOICE_NOTICE_DAYS} days`,
+		body: `If ${number} is still open, ${formatMoney(total)} is due ${formatDay(dueDate)}.`,
 		fireAt: getFireTime(dueDate, INVOICE_NOTICE_DAYS),
 		route: { name: "InvoiceDetail", params: { invoiceId: id } },
 	};

@@ -30,8 +30,8 @@ test("reminds of an invoice at 8 am, 3 days before it is due", () => {
 	expect(planWith({ invoices: [INVOICE] })).toEqual([
 		{
 			id: "invoice-i1",
-			title: "Invoice due in 3 days",
-			body: "INV-2041 for $3,120.00 is due Friday, Jul 2.",
+			title: "Invoice due date in 3 days",
+			body: "If INV-2041 is still open, $3,120.00 is due Friday, Jul 2.",
 			fireAt: getLocalMs("2027-06-29T08:00"),
 			route: { name: "InvoiceDetail", params: { invoiceId: "i1" } },
 		},
@@ -54,7 +54,7 @@ test("reminds of a rebate deadline 14, 3 and 1 days before", () => {
 });
 
 test.each([
-	[true, "Early Season Herbicide: claim about $156.00 by Tuesday, Jun 15."],
+	[true, "Early Season Herbicide: if you have not yet, claim about $156.00 by Tuesday, Jun 15."],
 	[false, "Early Season Herbicide: claims close Tuesday, Jun 15. See where you stand."],
 ])("names the amount only when it can be claimed: canSubmit=%s", (canSubmit, body) => {
 	expect(planWith({ rebateSummaries: [{ ...REBATE, canSubmit }] })[0].body).toBe(body);
