@@ -11,12 +11,18 @@ async function findStoredUids(storage) {
 /**
  * Erases this phone's copy of each account that was deleted elsewhere. Firebase ends a deleted
  * sign-in and an expired one with the same error, so only the server can tell them apart.
+ *
+ * The account of `getOpenUid()` is skipped: it follows its own profile, and has none during a sign-up.
  */
-export async function eraseDeletedAccounts({ callFunction, storage }) {
-	const storedUids = await findStoredUids(storage);
-	for (let index = 0; index < storedUids.length; index += MAX_CHECKED_ACCOUNT_COUNT) {
-		const uids = storedUids.slice(index, index + MAX_CHECKED_ACCOUNT_COUNT);
+export async function eraseDeletedAccounts({ callFunction, storage }, getOpenUid) {
+	const isClosed = (uid) => uid !== getOpenUid();
+	const closedUids = (await findStoredUids(storage)).filter(isClosed);
+	for (let index = 0; index < closedUids.length; index += MAX_CHECKED_ACCOUNT_COUNT) {
+		const uids = closedUids.slice(index, index + MAX_CHECKED_ACCOUNT_COUNT);
 		const { deletedUids } = await callFunction("findDeletedAccounts", { uids });
-		await Promise.all(deletedUids.map((uid) => createAccountStorage(storage, uid).erase()));
+		// An account may have opened during the request.
+		await Promise.all(
+			deletedUids.filter(isClosed).map((uid) => createAccountStorage(storage, uid).erase()),
+		);
 	}
 }

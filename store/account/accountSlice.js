@@ -37,6 +37,9 @@ export const accountSlice = createSlice({
 			if (state.profile) closeProfile(state, "finished");
 			Object.assign(state, { isProfileMissing: true, errorCode: null });
 		},
+		profileCreated(state) {
+			state.isProfileMissing = false;
+		},
 		profileFailed(state, { payload: errorCode }) {
 			state.errorCode = errorCode;
 		},
@@ -74,6 +77,7 @@ export const accountSlice = createSlice({
 export const {
 	profileReceived,
 	profileNotFound,
+	profileCreated,
 	profileFailed,
 	profileUpdated,
 	signInDetailsReceived,

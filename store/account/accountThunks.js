@@ -9,6 +9,7 @@ import { selectHasPendingSettings } from "./accountSelectors";
 import {
 	deletionFinished,
 	deletionStarted,
+	profileCreated,
 	profileFailed,
 	profileNotFound,
 	profileReceived,
@@ -133,6 +134,7 @@ export function resumeSignUp(contactDetails) {
 			dispatch(deletionStarted());
 			return;
 		}
+		dispatch(profileCreated());
 		await dispatch(syncProfile());
 	};
 }
@@ -149,7 +151,13 @@ export function countUnsentEdits() {
 export function deleteAccount() {
 	return async (dispatch, getState, { callFunction }) => {
 		assertOnline(getState(), "deleteAccount");
-		await callFunction("deleteAccount", {}, { timeoutMs: DELETION_TIMEOUT_MS });
+		try {
+			await callFunction("deleteAccount", {}, { timeoutMs: DELETION_TIMEOUT_MS });
+		} catch (error) {
+			// The deletion may have started, and the account must then not stay open for edits.
+			dispatch(syncProfile());
+			throw error;
+		}
 		dispatch(deletionFinished());
 	};
 }

@@ -5,7 +5,10 @@ import {
 	failRequests,
 	findSignInScreen,
 	findStoredKeys,
+	findTabs,
 	getReminderIds,
+	signIn,
+	signOut,
 } from "../support/accountActions";
 import { admin } from "../support/admin";
 import { launchOnFarms } from "../support/farmActions";
@@ -68,6 +71,21 @@ test("completes on Retry after a failure", async () => {
 	expect(await findFarms(account)).toEqual([]);
 });
 
+test("finishes a deletion whose request failed after it had started", async () => {
+	const { account, phone } = await launchOnFarms();
+	phone.interceptRequest = async (url) => {
+		if (!url.includes("deleteAccount")) return;
+		phone.interceptRequest = null;
+		await admin.updateRecord("users", account.uid, { deletionStartedAt: 1 });
+		throw new TypeError("Network request failed");
+	};
+
+	await startDeletion();
+	await screen.findByText("Your account has been deleted");
+
+	expect(await findFarms(account)).toEqual([]);
+});
+
 test("a second phone finishes a deletion that stopped partway", async () => {
 	const { account, phone } = await launchSecondPhone();
 	await admin.updateRecord("users", account.uid, { deletionStartedAt: 1 });
@@ -98,6 +116,20 @@ test("a second phone that Firebase signs out at launch clears its copy", async (
 	phone.isOnline = true;
 	await phone.launch();
 	await findSignInScreen();
+
+	await waitFor(() => expect(findStoredKeys(phone, account.uid)).toEqual([]));
+});
+
+test("clears the copy of a deleted account while another account is signed in", async () => {
+	const { account, phone } = await launchOnFarms();
+	await signOut();
+	await signIn(await admin.createAccount());
+	await findTabs();
+	expect(findStoredKeys(phone, account.uid)).not.toEqual([]);
+	await admin.updateRecord("users", account.uid, { deletionStartedAt: 1 });
+
+	await phone.restart();
+	await findTabs();
 
 	await waitFor(() => expect(findStoredKeys(phone, account.uid)).toEqual([]));
 });

@@ -29,6 +29,15 @@ async function submitSignUp(email, password = TEST_PASSWORD) {
 	await press("Create account");
 }
 
+/** Launches a sign-in that has no profile. */
+async function launchBeforeProfile() {
+	const phone = await launchSignedOut();
+	await phone.services.auth.createEmailUser(createEmail(), TEST_PASSWORD);
+	await phone.restart();
+	await screen.findByText("Finish signing up");
+	return phone;
+}
+
 describe("sign-up", () => {
 	test("a newcomer lands on Add your first farm", async () => {
 		await launchSignedOut();
@@ -92,15 +101,22 @@ describe("sign-up", () => {
 	});
 
 	test("resumes after a restart when it stopped before the profile", async () => {
-		const phone = await launchSignedOut();
-		await phone.services.auth.createEmailUser(createEmail(), TEST_PASSWORD);
-		await phone.restart();
+		await launchBeforeProfile();
 
-		await screen.findByText("Finish signing up");
 		await fillContactDetails();
 		await press("Finish");
 
 		expect(await findTabs()).toBeOnTheScreen();
+	});
+
+	test("reports a failure to read the profile of a resumed sign-up", async () => {
+		const phone = await launchBeforeProfile();
+		failRequests(phone, "batchGet");
+
+		await fillContactDetails();
+		await press("Finish");
+
+		expect(await screen.findByText("Could not open your account")).toBeOnTheScreen();
 	});
 });
 

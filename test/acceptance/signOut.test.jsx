@@ -65,6 +65,19 @@ test("an expired sign-in keeps pending records", async () => {
 	);
 });
 
+test("a sign-out before Firebase has restored the sign-in holds after a restart", async () => {
+	const { phone } = await launchOnFarms();
+	await phone.quit();
+	phone.interceptRequest = () => new Promise(() => {});
+	await phone.launch();
+	await signOut();
+
+	phone.interceptRequest = null;
+	await phone.restart();
+
+	expect(await findSignInScreen()).toBeOnTheScreen();
+});
+
 test("two accounts on one phone see none of each other's records, forecasts or reminders", async () => {
 	const notificationSettings = { rebateDeadlines: false, invoicesDue: true };
 	const first = await admin.createAccount({ name: "Firstaccount Grower", notificationSettings });
