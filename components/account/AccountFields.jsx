@@ -2,6 +2,7 @@ import { MIN_PASSWORD_LENGTH } from "@levee/domain";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../constants/tokens";
+import { getFocusNextProps } from "../../utils/inputProps";
 import { IconButton } from "../ui/IconButton";
 import { TextField } from "../ui/TextField";
 
@@ -9,15 +10,11 @@ import { TextField } from "../ui/TextField";
 // submits the form without one.
 
 function AccountField({ form, nextName, ...fieldProps }) {
+	const returnKeyProps = nextName
+		? getFocusNextProps(form, nextName)
+		: { onSubmitEditing: form.submit };
 	return (
-		<TextField
-			control={form.control}
-			autoCorrect={false}
-			returnKeyType={nextName ? "next" : "done"}
-			submitBehavior={nextName ? "submit" : "blurAndSubmit"}
-			onSubmitEditing={() => (nextName ? form.setFocus(nextName) : form.submit())}
-			{...fieldProps}
-		/>
+		<TextField control={form.control} autoCorrect={false} {...returnKeyProps} {...fieldProps} />
 	);
 }
 

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes, spacing } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
-import { LeveeMark } from "../ui/LeveeMark";
+import { LeveeWordmark } from "../ui/LeveeWordmark";
 import { ScrollPage } from "../ui/ScrollPage";
 import { NavyScreen } from "./NavyScreen";
 
@@ -16,12 +16,7 @@ export function AuthPage({ title, subtitle, onBack, footer, children }) {
 				{onBack ? (
 					<IconButton icon="chevron-left" label="Back" variant="onDark" onPress={onBack} />
 				) : null}
-				<View style={styles.brand}>
-					<LeveeMark size={30} />
-					<AppText variant="stat" color={colors.onDark}>
-						Levee
-					</AppText>
-				</View>
+				<LeveeWordmark />
 			</View>
 			<ScrollPage>
 				<View style={styles.titles}>
@@ -44,6 +39,5 @@ const styles = StyleSheet.create({
 		marginBottom: spacing.sm,
 		paddingHorizontal: spacing.lg,
 	},
-	brand: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 	titles: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

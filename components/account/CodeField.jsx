@@ -23,6 +23,7 @@ export function CodeField({ form }) {
 		const isAppended = value.length === PHONE_CODE_LENGTH && text.startsWith(value);
 		const code = extractPhoneCode(isAppended ? text.slice(value.length) : text);
 		onChange(code);
+		form.clearErrors();
 		if (code.length === PHONE_CODE_LENGTH) form.submit();
 	}
 

@@ -1,6 +1,5 @@
 import { formatPhoneNumber, phoneNumberSchema } from "@levee/domain";
 import { useState } from "react";
-import { useServices } from "../../hooks/useServices";
 import { FormCard } from "../ui/FormCard";
 import { PhoneField } from "./AccountFields";
 import { findPhoneError } from "./accountMessages";
@@ -8,6 +7,7 @@ import { AuthPage } from "./AuthPage";
 import { PhoneCodeStep } from "./PhoneCodeStep";
 import { SubmitButton } from "./SubmitButton";
 import { useAccountForm } from "./useAccountForm";
+import { usePhoneCodeRequest } from "./usePhoneCodeRequest";
 
 /**
  * Proves a number in two steps, the number and then its code, and calls
@@ -21,8 +21,7 @@ export function PhoneVerification({
 	onBack,
 	children,
 }) {
-	const { callFunction, getNowMs } = useServices();
-	const [sentCode, setSentCode] = useState(null);
+	const { sentCode, sendCode, ensureCodeSent } = usePhoneCodeRequest();
 	const [isEnteringCode, setIsEnteringCode] = useState(false);
 
 	const form = useAccountForm({
@@ -30,22 +29,17 @@ export function PhoneVerification({
 		defaultValues: { phone: formatPhoneNumber(initialPhone) },
 		findInputError: findPhoneError,
 		async onSubmit({ phone }) {
-			// Coming back to the same number during its countdown returns to the code already sent.
-			if (sentCode?.phone !== phone || getNowMs() >= sentCode.resendAt) {
-				const { resendAfterMs } = await callFunction("requestPhoneCode", { phone });
-				setSentCode({ phone, resendAt: getNowMs() + resendAfterMs });
-			}
+			await ensureCodeSent(phone);
 			setIsEnteringCode(true);
 		},
 	});
 
 	if (isEnteringCode) {
-		const errorMessage = form.errorMessage ?? form.inputErrors.phone?.message;
 		return (
 			<PhoneCodeStep
 				key={sentCode.resendAt}
 				{...sentCode}
-				resend={{ run: form.submit, isRunning: form.isRunning, errorMessage }}
+				onResend={({ phone }) => sendCode(phone)}
 				onVerified={onVerified}
 				onBack={() => setIsEnteringCode(false)}
 			/>

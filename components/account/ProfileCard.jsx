@@ -4,7 +4,7 @@ import { colors, radii, spacing } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
-import { GradientFill } from "../ui/GradientFill";
+import { GradientCard } from "../ui/GradientCard";
 import { Icon } from "../ui/Icon";
 
 const AVATAR_SIZE = 56;
@@ -17,8 +17,7 @@ function getInitials(name) {
 /** The contact details that the supplier sees. */
 export function ProfileCard({ profile, onEdit }) {
 	return (
-		<View style={styles.card}>
-			<GradientFill />
+		<GradientCard style={styles.card}>
 			<View style={styles.identity}>
 				<View aria-hidden style={styles.avatar}>
 					<AppText variant="stat" color={colors.navy}>
@@ -48,12 +47,12 @@ export function ProfileCard({ profile, onEdit }) {
 					onPress={onEdit}
 				/>
 			</View>
-		</View>
+		</GradientCard>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, overflow: "hidden" },
+	card: { gap: spacing.md },
 	identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 	avatar: {
 		width: AVATAR_SIZE,

@@ -6,10 +6,11 @@ import { formatCount } from "../../utils/numberFormat";
 const FINAL_MESSAGES = {
 	"user-disabled": "This account is turned off. Ask your supplier about it.",
 	"requires-recent-login": "For your security, sign out, sign in again, and then repeat this.",
+	"provider-already-linked": "This account already has an e-mail address. Profile shows it.",
 	accountDeleted: "This account is being deleted. Sign in to finish deleting it.",
 	accountInactive: "This account is being deleted.",
 	smsUnavailable: "Phone codes are not available. Use your e-mail address and password.",
-	dailySendLimit: "Levee cannot send more codes today. Use your e-mail address and password.",
+	dailySendLimit: "Levee cannot send more codes for now. Use your e-mail address and password.",
 	proofExpired: "Your phone code has run out. Go back and get a new one.",
 	phoneInUse: "That number already signs in to another Levee account.",
 };

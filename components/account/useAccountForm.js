@@ -8,13 +8,13 @@ import { ACCOUNT_MESSAGES, isRetryable } from "./accountMessages";
 /**
  * A form that passes the output of `schema` to `onSubmit`. A failure for which
  * `findInputError(error)` returns `{ name, message }` shows beside that input, and any other becomes
- * `errorMessage`.
+ * `errorMessage`. Other options reach useForm.
  */
-export function useAccountForm({ schema, defaultValues, onSubmit, findInputError }) {
-	const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
-		defaultValues,
+export function useAccountForm({ schema, onSubmit, findInputError, ...formOptions }) {
+	const { clearErrors, control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
 		resolver: valibotResolver(schema, { abortPipeEarly: true }),
 		mode: "onTouched",
+		...formOptions,
 	});
 
 	const [canRetry, setCanRetry] = useState(true);
@@ -26,11 +26,13 @@ export function useAccountForm({ schema, defaultValues, onSubmit, findInputError
 			const inputError = findInputError?.(error);
 			if (!inputError) throw error;
 			playErrorHaptic();
-			setError(inputError.name, { message: inputError.message });
+			// The focus scrolls the input into view.
+			setError(inputError.name, { message: inputError.message }, { shouldFocus: true });
 		}
 	}, ACCOUNT_MESSAGES);
 
 	return {
+		clearErrors,
 		control,
 		getValues,
 		setFocus,

@@ -8,26 +8,22 @@ import { FormCard } from "../../components/ui/FormCard";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { useToast } from "../../components/ui/ToastProvider";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFinishForm } from "../../hooks/useFinishForm";
 import { addEmail } from "../../store/account/accountThunks";
 
-export function AddEmailScreen({ navigation }) {
+export function AddEmailScreen() {
 	const dispatch = useDispatch();
-	const showToast = useToast();
 	const form = useAccountForm({
 		schema: newEmailCredentialsSchema,
 		defaultValues: { email: "", password: "" },
 		findInputError: findCredentialError,
 		onSubmit: addAndClose,
 	});
-	const allowLeaving = useDiscardGuard(form.isDirty);
+	const finishForm = useFinishForm(form.isDirty);
 
 	async function addAndClose(credentials) {
 		await dispatch(addEmail(credentials));
-		showToast("E-mail address added");
-		allowLeaving();
-		navigation.goBack();
+		finishForm("E-mail address added");
 	}
 
 	return (

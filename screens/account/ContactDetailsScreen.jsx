@@ -7,27 +7,23 @@ import { FormCard } from "../../components/ui/FormCard";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { useToast } from "../../components/ui/ToastProvider";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFinishForm } from "../../hooks/useFinishForm";
 import { selectProfile } from "../../store/account/accountSelectors";
 import { saveContactDetails } from "../../store/account/accountThunks";
 
-export function ContactDetailsScreen({ navigation }) {
+export function ContactDetailsScreen() {
 	const dispatch = useDispatch();
-	const showToast = useToast();
 	const { name, businessName, phone } = useSelector(selectProfile);
 	const form = useAccountForm({
 		schema: contactDetailsSchema,
 		defaultValues: { name, businessName, phone: formatPhoneNumber(phone) },
 		onSubmit: saveAndClose,
 	});
-	const allowLeaving = useDiscardGuard(form.isDirty);
+	const finishForm = useFinishForm(form.isDirty);
 
 	async function saveAndClose(contactDetails) {
 		await dispatch(saveContactDetails(contactDetails));
-		showToast("Contact details saved");
-		allowLeaving();
-		navigation.goBack();
+		finishForm("Contact details saved");
 	}
 
 	return (

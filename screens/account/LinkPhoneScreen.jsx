@@ -7,7 +7,7 @@ import { useAccountForm } from "../../components/account/useAccountForm";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useServices } from "../../hooks/useServices";
 import { useSession } from "../../hooks/useSession";
-import { addVerifiedPhone } from "../../services/account/signUp";
+import { signInAndAddPhone } from "../../services/account/signUp";
 
 /** Signs in by e-mail, and adds the proved number of `route.params` to that account. */
 export function LinkPhoneScreen({ navigation, route }) {
@@ -18,10 +18,8 @@ export function LinkPhoneScreen({ navigation, route }) {
 		schema: emailCredentialsSchema,
 		defaultValues: { email: "", password: "" },
 		findInputError: findCredentialError,
-		async onSubmit({ email, password }) {
-			const uid = await services.auth.signInWithEmail(email, password);
-			await addVerifiedPhone(services, route.params);
-			await openAccount(uid);
+		async onSubmit(credentials) {
+			await openAccount(await signInAndAddPhone(services, credentials, route.params));
 			showToast("Phone number added");
 		},
 	});

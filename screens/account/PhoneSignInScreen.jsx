@@ -8,7 +8,7 @@ export function PhoneSignInScreen({ navigation }) {
 
 	async function signIn({ phone, customToken, phoneProof }) {
 		if (customToken) await openAccount(await auth.signInWithToken(customToken));
-		else navigation.replace("PhoneSignUp", { phone, phoneProof });
+		else if (navigation.isFocused()) navigation.replace("PhoneSignUp", { phone, phoneProof });
 	}
 
 	return (

@@ -12,7 +12,7 @@ const LOCATION_STATEMENTS = [
 	{
 		icon: "crosshairs-gps",
 		title: "This phone's position",
-		text: "Read only while Levee is open: to place a field, center its map, or get weather for a field that has no location. For weather, it is rounded to about half a mile and kept with that forecast.",
+		text: "Read only while Levee is open: to place a field, center its map, or get weather for a field that has no location. For weather, a rounded position is kept with that forecast, not the exact one.",
 	},
 	{
 		icon: "weather-partly-cloudy",

@@ -32,8 +32,12 @@ export function SignInScreen({ navigation }) {
 			openAccount(await auth.signInWithEmail(email, password)),
 	});
 
-	const otherWays = (
-		<View style={styles.otherWays}>
+	// The keyboard and the error banner each take height from the inputs.
+	const isBrandVisible = !isKeyboardVisible && !(isShortScreen && form.errorMessage);
+	const isBrandCompact = isShortScreen || Boolean(form.errorMessage);
+
+	const alternatives = (
+		<View style={styles.alternatives}>
 			<Button
 				label="Use a phone code"
 				icon="message-text-outline"
@@ -52,20 +56,20 @@ export function SignInScreen({ navigation }) {
 			footer={
 				<>
 					<SubmitButton form={form} label="Sign in" variant="accent" />
-					{isKeyboardVisible ? null : otherWays}
+					{isKeyboardVisible ? null : alternatives}
 				</>
 			}
 		>
 			<ScrollPage style={{ marginTop: top }}>
-				{isKeyboardVisible ? null : (
-					<BrandLockup markSize={isShortScreen ? 44 : 96}>
-						{isShortScreen ? null : (
+				{isBrandVisible ? (
+					<BrandLockup markSize={isBrandCompact ? 44 : 96}>
+						{isBrandCompact ? null : (
 							<AppText color={colors.onDarkSecondary} isCentered>
 								Field weather, markets and records{"\n"}for rice growers
 							</AppText>
 						)}
 					</BrandLockup>
-				)}
+				) : null}
 				<CredentialsCard form={form} />
 			</ScrollPage>
 		</NavyScreen>
@@ -73,5 +77,5 @@ export function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-	otherWays: { gap: spacing.xs },
+	alternatives: { gap: spacing.xs },
 });

@@ -15,7 +15,7 @@ export function VerifyPhoneScreen({ navigation }) {
 	async function addPhone(verification) {
 		await addVerifiedPhone(services, verification);
 		showToast("Phone number verified");
-		navigation.goBack();
+		if (navigation.isFocused()) navigation.goBack();
 	}
 
 	return (

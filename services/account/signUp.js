@@ -47,6 +47,19 @@ export async function signUpWithPhone(services, phoneProof, contactDetails) {
 	return uid;
 }
 
+/** Signs in by e-mail, adds the proved number of `verification`, and resolves to the uid. */
+export async function signInAndAddPhone(services, { email, password }, verification) {
+	const uid = await services.auth.signInWithEmail(email, password);
+	try {
+		await addVerifiedPhone(services, verification);
+	} catch (error) {
+		// The screen reports a failure, so the next launch must not open the account.
+		await services.auth.signOut();
+		throw error;
+	}
+	return uid;
+}
+
 /** Lets a proved number sign in to the current account. */
 export function addVerifiedPhone({ callFunction }, { phone, phoneProof }) {
 	return callFunction("redeemPhoneProof", { phone, phoneProof, purpose: "addToAccount" });

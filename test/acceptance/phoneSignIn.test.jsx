@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { createUniquePhone } from "../../dev/fixtures/accountFixtures.js";
 import {
 	failRequests,
+	findSignInScreen,
 	findTabs,
 	launchSignedOut,
 	requestCode,
@@ -29,6 +30,11 @@ async function signUpByPhone(phoneNumber) {
 	await typeInto("Farm business name", "Test Farms");
 	await press("Create account");
 	await findTabs();
+}
+
+function createRefusalResponse(reason, details) {
+	const error = { status: "FAILED_PRECONDITION", details: { reason, ...details } };
+	return Response.json({ error }, { status: 400 });
 }
 
 async function findUids(phoneNumber) {
@@ -61,6 +67,40 @@ test("a wrong code gets a message, and the next one typed replaces it", async ()
 	expect(await findTabs()).toBeOnTheScreen();
 });
 
+test("shows no error while a code is typed again", async () => {
+	await openPhoneSignIn();
+	const code = await requestCode(createUniquePhone());
+	await typeInto("6-digit code", code === "000000" ? "111111" : "000000");
+	await screen.findByText(/^That code is not right/);
+
+	await typeInto("6-digit code", "12");
+
+	expect(screen.queryByText(/^That code is not right|^Enter all/)).toBeNull();
+});
+
+test("accepts the code of a request whose response was lost", async () => {
+	const { phoneNumber } = await createPhoneAccount();
+	const phone = await openPhoneSignIn();
+	await phone.services.callFunction("requestPhoneCode", { phone: phoneNumber });
+
+	await verifyPhone(phoneNumber);
+
+	expect(await findTabs()).toBeOnTheScreen();
+});
+
+test("does not ask for a code that the gateway failed to send", async () => {
+	const phone = await openPhoneSignIn();
+	phone.interceptRequest = () => createRefusalResponse("smsFailed");
+	await typeInto("Phone number", createUniquePhone());
+	await press("Text me a code");
+	await screen.findByText(/^The text could not be sent/);
+
+	phone.interceptRequest = () => createRefusalResponse("resendTooSoon", { retryAfterMs: 20_000 });
+	await press("Retry");
+
+	expect(await screen.findByText(/^Wait 20 seconds/)).toBeOnTheScreen();
+});
+
 test("Retry signs in when the connection was lost after the code was used", async () => {
 	const { phoneNumber } = await createPhoneAccount();
 	const phone = await openPhoneSignIn();
@@ -88,10 +128,12 @@ test("shows the server's refusal of a new code on the code step", async () => {
 	const phone = await openPhoneSignIn();
 	await requestCode(createUniquePhone());
 	phone.settings.clockOffsetMs = 30_000;
+	phone.interceptRequest = () =>
+		createRefusalResponse("hourlySendLimit", { retryAfterMs: 120_000 });
 
 	await press("Send a new code");
 
-	expect(await screen.findByText(/^Wait \d+ seconds? before asking/)).toBeOnTheScreen();
+	expect(await screen.findByText(/Try again in 2 minutes/)).toBeOnTheScreen();
 });
 
 test("Android's back button returns from the code to the typed number", async () => {
@@ -117,8 +159,7 @@ test("a Canadian number gets a message beside the input", async () => {
 
 test("says that phone codes are unavailable when no gateway is configured", async () => {
 	const phone = await openPhoneSignIn();
-	const error = { status: "FAILED_PRECONDITION", details: { reason: "smsUnavailable" } };
-	phone.interceptRequest = () => Response.json({ error }, { status: 400 });
+	phone.interceptRequest = () => createRefusalResponse("smsUnavailable");
 
 	await typeInto("Phone number", createUniquePhone());
 	await press("Text me a code");
@@ -151,6 +192,20 @@ test("I already have an account adds the number to that account", async () => {
 	await findTabs();
 
 	expect(await findUids(phoneNumber)).toEqual([account.uid]);
+});
+
+test("a failure to add the number leaves nobody signed in at the next launch", async () => {
+	const account = await admin.createAccount();
+	const phone = await openPhoneSignIn();
+	await verifyPhone(createUniquePhone());
+	await press("I already have an account");
+	failRequests(phone, "redeemPhoneProof");
+	await signIn(account, "Sign in and add number");
+	await screen.findByText(/^Levee could not be reached/);
+
+	await phone.restart();
+
+	expect(await findSignInScreen()).toBeOnTheScreen();
 });
 
 test("an account made by phone can add an e-mail address", async () => {

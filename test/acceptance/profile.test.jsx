@@ -48,6 +48,23 @@ test("keeps typed contact details when there is no connection", async () => {
 	expect(screen.getByLabelText("Your name")).toHaveDisplayValue("New Name");
 });
 
+test("a save that ends after its form was closed leaves Profile open", async () => {
+	const { phone } = await openProfile();
+	await press("Edit contact details");
+	await typeInto("Your name", "New Name");
+	let releaseRequest;
+	const requestReleased = new Promise((resolve) => (releaseRequest = resolve));
+	phone.interceptRequest = () => requestReleased;
+	await press("Save");
+	await press("Close");
+	await answerDialog("Discard");
+
+	releaseRequest();
+	await screen.findByText("Contact details saved");
+
+	expect(screen.getByRole("heading", { name: "Profile" })).toBeOnTheScreen();
+});
+
 test("units changed offline survive a restart and reach the server later", async () => {
 	const { account, phone } = await openProfile();
 	await phone.setOnline(false);

@@ -7,12 +7,22 @@ import {
 } from "../../dev/fixtures/farmFixtures.js";
 import { listRenderedTexts } from "../support/accountActions";
 import { admin } from "../support/admin";
+import { completeSteps } from "../support/calibrationActions";
 import { openFieldEditor, pressCard } from "../support/farmActions";
 import { launchSignedIn } from "../support/testPhone";
-import { openDrawerItem, openTab, press } from "../support/userActions";
+import { openDrawerItem, openTab, press, typeInto } from "../support/userActions";
 
 const IMPERIAL_MEASURE = /\b(mph|acres?|ac|lb|oz|ft|inch(es)?|Fahrenheit)\b|°F|\d\sin\b/i;
 const MEASURED_COLLECTIONS = ["fields", "drills", "calibrationRuns"];
+
+/** Opens the calibration wizard, and completes one step for each item of `stepInputs`. */
+async function openWizard(...stepInputs) {
+	await openDrawerItem("Drill Calibration");
+	await pressCard("20-opener box drill");
+	await press("Calibrate this drill");
+	await completeSteps(...stepInputs);
+	await screen.findByText(new RegExp(`^Step ${stepInputs.length + 1} of 5`));
+}
 
 // Each opens screens that show measures. Those it passes through stay mounted, and are checked too.
 const SCREEN_PATHS = {
@@ -38,11 +48,24 @@ const SCREEN_PATHS = {
 		await pressCard("Gate 18");
 		await screen.findByText("Saved run");
 	},
-	async "the calibration wizard"() {
+	async "the drill editor"() {
 		await openDrawerItem("Drill Calibration");
 		await pressCard("20-opener box drill");
-		await press("Calibrate this drill");
-		await press("Next");
+		await press("Drill options");
+		await press(/^Edit/);
+		await screen.findByLabelText("Row spacing");
+	},
+	"the wizard's drill step": () => openWizard(),
+	"the wizard's openers step": () => openWizard({}),
+	"the wizard's wheel step": () => openWizard({}, {}),
+	async "the wizard's warning to run more turns"() {
+		await openWizard({}, {});
+		await typeInto("Wheel turns", "1");
+		await screen.findByText(/more turns/i);
+	},
+	async "the wizard's result"() {
+		await openWizard({}, {}, { "Wheel turns": "50" }, { "Seed weight": "816" });
+		await screen.findByText("Outside target");
 	},
 };
 
@@ -86,6 +109,15 @@ test.each(Object.keys(SCREEN_PATHS))(
 		expect(findImperialTexts()).toEqual([]);
 	},
 );
+
+test("the wizard's weight step keeps lb and oz only as choices for the scale", async () => {
+	await launchWithMeasures();
+
+	await switchToMetric();
+	await openWizard({}, {}, { "Wheel turns": "50" });
+
+	expect(new Set(findImperialTexts())).toEqual(new Set(["lb", "oz"]));
+});
 
 test("the switch converts the temperature that Home already shows", async () => {
 	const readTemperature = () =>
