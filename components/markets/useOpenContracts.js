@@ -1,11 +1,11 @@
 import { getFrontMonth } from "@levee/domain";
 import { useSelector } from "react-redux";
-import { useNow } from "../../hooks/useNow";
+import { useServerNow } from "../../hooks/useServerNow";
 import { selectOpenContracts } from "../../store/markets/marketSelectors";
 
 /** Returns the quoted `contracts` that still trade at `nowMs`. The `frontMonth` may have no quote. */
 export function useOpenContracts() {
-	const nowMs = useNow();
+	const nowMs = useServerNow();
 	const frontMonth = getFrontMonth(nowMs);
 	const contracts = useSelector((state) => selectOpenContracts(state, frontMonth));
 	return { contracts, frontMonth, nowMs };

@@ -10,7 +10,7 @@ import { MissingRecordState } from "../../components/ui/MissingRecordState";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { useNow } from "../../hooks/useNow";
+import { useServerNow } from "../../hooks/useServerNow";
 import { selectContract } from "../../store/markets/marketSelectors";
 import { formatCalendarDate } from "../../utils/dateFormat";
 
@@ -23,7 +23,7 @@ export function ContractDetailScreen({ route }) {
 	const { contractMonth } = route.params;
 	const source = useMarketSource();
 	const contract = useSelector((state) => selectContract(state, contractMonth));
-	const nowMs = useNow();
+	const nowMs = useServerNow();
 
 	return (
 		<Screen>

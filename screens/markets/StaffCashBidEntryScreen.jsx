@@ -1,6 +1,6 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
 import { cashBidSchema } from "@levee/domain";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { useDispatch } from "react-redux";
@@ -42,8 +42,7 @@ export function StaffCashBidEntryScreen() {
 	// The form does not wait for the list below it.
 	const source = { ...useCollections(["cashBids"]), hasCopy: true };
 	const pageRef = useRef(null);
-	// Kept until a post succeeds, so that a retry cannot create a second bid.
-	const [bidId, setBidId] = useState(() => createId());
+	const unconfirmedBidRef = useRef(null);
 
 	const form = useForm({
 		mode: "onTouched",
@@ -54,10 +53,19 @@ export function StaffCashBidEntryScreen() {
 	const priceText = useWatch({ control, name: "price" });
 	useDiscardGuard(formState.isDirty);
 
-	const post = useAction(async (bid) => {
+	// A retry keeps its id, so it adds no second bid. Other values get a new id, because a request
+	// whose response was lost may have stored its bid, which they must not overwrite.
+	function getBidId({ location, price }) {
+		const previousBid = unconfirmedBidRef.current;
+		const isRetry = previousBid?.location === location && previousBid.price === price;
+		return isRetry ? previousBid.id : createId();
+	}
+
+	const post = useAction(async (values) => {
 		Keyboard.dismiss();
-		await dispatch(postCashBid({ id: bidId, ...bid }));
-		setBidId(createId());
+		unconfirmedBidRef.current = { id: getBidId(values), ...values };
+		await dispatch(postCashBid(unconfirmedBidRef.current));
+		unconfirmedBidRef.current = null;
 		reset();
 		showToast("Cash bid posted");
 	});

@@ -133,6 +133,16 @@ test("marks the price delayed on resume, four days later", async () => {
 	expect(await screen.findByText("Delayed")).toBeOnTheScreen();
 });
 
+test("a phone whose clock is four days fast does not mark a current price delayed", async () => {
+	const { phone } = await launchLoadedHome();
+
+	phone.settings.clockOffsetMs = 4 * DAY_MS;
+	await phone.resume();
+
+	expect(await screen.findByText(/^per cwt · Today/)).toBeOnTheScreen();
+	expect(screen.queryByText("Delayed")).toBeNull();
+});
+
 test("pull to refresh brings a new price and a new invoice", async () => {
 	const { admin, uid } = await launchLoadedHome();
 	const nowMs = Date.now();

@@ -42,6 +42,19 @@ async function enterBid(location, price) {
 	await typeInto("Bid", price);
 }
 
+async function postBidWithLostResponse(location) {
+	const phone = await openStaffTool("Cash bids");
+	await enterBid(location, "13.60");
+	phone.interceptRequest = async (url, init) => {
+		if (!url.endsWith("postCashBid")) return null;
+		await globalThis.nodeFetchGlobals.fetch(url, init);
+		throw new TypeError("Network request failed");
+	};
+	await press("Post bid");
+	await screen.findByText(/^Levee could not be reached/);
+	phone.interceptRequest = null;
+}
+
 /** Stores a bid posted now, so that it is among the five rows shown. */
 async function createNewestBid() {
 	const bid = buildCashBid({ location: createUniqueId("Elevator"), postedAt: Date.now() });
@@ -125,16 +138,18 @@ describe("cash bid entry", () => {
 
 	test("a retry after a lost response stores one bid", async () => {
 		const location = createUniqueId("Elevator");
-		const phone = await openStaffTool("Cash bids");
-		await enterBid(location, "13.60");
-		phone.interceptRequest = async (url, init) => {
-			if (!url.endsWith("postCashBid")) return null;
-			await globalThis.nodeFetchGlobals.fetch(url, init);
-			throw new TypeError("Network request failed");
-		};
+		await postBidWithLostResponse(location);
+
 		await press("Post bid");
-		await screen.findByText(/^Levee could not be reached/);
-		phone.interceptRequest = null;
+
+		await screen.findByText("Cash bid posted");
+		expect(await admin.findRecords("cashBids", "location", location)).toHaveLength(1);
+	});
+
+	test("a bid for another location keeps the bid whose response was lost", async () => {
+		const location = createUniqueId("Elevator");
+		await postBidWithLostResponse(location);
+		await enterBid(createUniqueId("Elevator"), "13.45");
 
 		await press("Post bid");
 
