@@ -1,3 +1,4 @@
+import { getRunTime } from "@levee/domain";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -7,6 +8,7 @@ import { formatShortDate, getPhoneDate } from "../../utils/dateFormat";
 import { formatMeasure } from "../../utils/units";
 import { SyncMarker } from "../sync/SyncMarker";
 import { AppText } from "../ui/AppText";
+import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { Divider } from "../ui/Divider";
 import { Icon } from "../ui/Icon";
@@ -21,13 +23,14 @@ export const DrillCard = memo(function DrillCard({ drill, hasRunsCopy, units, to
 			<View style={styles.identity}>
 				<IconTile icon="tractor-variant" size={48} />
 				<View style={styles.texts}>
-					<AppText variant="heading" numberOfLines={2}>
-						{drill.name}
-					</AppText>
+					<AppText variant="heading">{drill.name}</AppText>
 					<AppText variant="secondary">{formatDrillSummary(drill, units)}</AppText>
 					<AppText variant="secondary">
 						Target {formatTrimmedMeasure(drill.targetRateLbAc, "seedRate", units, 1)}
 					</AppText>
+					{drill.isDeleted ? (
+						<Badge tone="unknown" icon="trash-can-outline" label="Deleted" style={styles.badge} />
+					) : null}
 					<SyncMarker syncStatus={drill.syncStatus} />
 				</View>
 				<Icon name="chevron-right" color={colors.textSecondary} />
@@ -38,7 +41,7 @@ export const DrillCard = memo(function DrillCard({ drill, hasRunsCopy, units, to
 					<View>
 						<AppText variant="stat">{formatMeasure(latestRun.rateLbAc, "seedRate", units)}</AppText>
 						<AppText variant="secondary">
-							Last run {formatShortDate(getPhoneDate(latestRun.createdAt), today)}
+							Last run {formatShortDate(getPhoneDate(getRunTime(latestRun)), today)}
 						</AppText>
 					</View>
 					<DeviationBadge run={latestRun} />
@@ -56,6 +59,7 @@ const styles = StyleSheet.create({
 	card: { gap: spacing.md },
 	identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 	texts: { flex: 1, gap: 1 },
+	badge: { alignSelf: "flex-start", marginTop: spacing.xs },
 	latestRun: {
 		flexDirection: "row",
 		flexWrap: "wrap",

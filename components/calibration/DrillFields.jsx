@@ -12,15 +12,6 @@ function formatRateRange(ratesLbAc, units) {
 		.join(" to ");
 }
 
-/** Returns the props of an input whose return key moves the focus to the input `name`. */
-export function getFocusNextProps(form, name) {
-	return {
-		returnKeyType: "next",
-		submitBehavior: "submit",
-		onSubmitEditing: () => form.setFocus(name),
-	};
-}
-
 export function DrillNameField(fieldProps) {
 	return (
 		<TextField

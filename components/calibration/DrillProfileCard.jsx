@@ -3,8 +3,8 @@ import { spacing } from "../../constants/tokens";
 import { SyncMarker } from "../sync/SyncMarker";
 import { Card } from "../ui/Card";
 import { CardHeader } from "../ui/CardHeader";
-import { formatTrimmedMeasure } from "./calibrationFormat";
 import { DetailTiles } from "../ui/DetailTiles";
+import { formatTrimmedMeasure } from "./calibrationFormat";
 
 export function DrillProfileCard({ drill, units }) {
 	const tiles = [

@@ -1,9 +1,9 @@
 import { compareSeedingRate, RATE_TOLERANCE_PERCENT } from "@levee/domain";
 import { StyleSheet, View } from "react-native";
-import { colors, radii, spacing } from "../../constants/tokens";
+import { colors, spacing } from "../../constants/tokens";
 import { formatNumber } from "../../utils/numberFormat";
 import { AppText } from "../ui/AppText";
-import { GradientFill } from "../ui/GradientFill";
+import { GradientCard } from "../ui/GradientCard";
 import { IconTile } from "../ui/IconTile";
 
 function getGateAdvice({ isWithinTarget, gateChangePercent }) {
@@ -26,8 +26,7 @@ function getGateAdvice({ isWithinTarget, gateChangePercent }) {
 export function GateAdviceCard({ run }) {
 	const { icon, title, message } = getGateAdvice(compareSeedingRate(run));
 	return (
-		<View accessible style={styles.card}>
-			<GradientFill />
+		<GradientCard accessible style={styles.card}>
 			<IconTile icon={icon} tone="accent" />
 			<View style={styles.texts}>
 				<AppText variant="heading" color={colors.onDark}>
@@ -37,18 +36,11 @@ export function GateAdviceCard({ run }) {
 					{message}
 				</AppText>
 			</View>
-		</View>
+		</GradientCard>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: spacing.md,
-		padding: spacing.lg,
-		borderRadius: radii.card,
-		overflow: "hidden",
-	},
+	card: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 	texts: { flex: 1, gap: 1 },
 });

@@ -22,9 +22,9 @@ export const RunCard = memo(function RunCard({ run, units, today, onOpen }) {
 					<AppText variant="stat">{formatMeasure(run.rateLbAc, "seedRate", units)}</AppText>
 					<DeviationBadge run={run} />
 				</View>
-				{notes.length > 0 ? <AppText numberOfLines={2}>{notes.join(" · ")}</AppText> : null}
+				{notes.length > 0 ? <AppText numberOfLines={3}>{notes.join(" · ")}</AppText> : null}
 				<AppText variant="secondary">
-					{formatRunTime(run.createdAt, today)} · target {target}
+					{formatRunTime(run, today)} · target {target}
 				</AppText>
 				<SyncMarker syncStatus={run.syncStatus} />
 			</View>

@@ -1,9 +1,9 @@
 import { compareSeedingRate, measureCalibrationStrip } from "@levee/domain";
 import { Banner } from "../ui/Banner";
 import { Card } from "../ui/Card";
+import { DetailTiles } from "../ui/DetailTiles";
 import { formatStripArea, formatTrimmedMeasure } from "./calibrationFormat";
 import { GateAdviceCard } from "./GateAdviceCard";
-import { DetailTiles } from "../ui/DetailTiles";
 import { MoreTurnsBanner } from "./MoreTurnsBanner";
 import { RateCard } from "./RateCard";
 

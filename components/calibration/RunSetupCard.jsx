@@ -5,8 +5,8 @@ import { selectRecord } from "../../store/records/recordsSelectors";
 import { SyncMarker } from "../sync/SyncMarker";
 import { Card } from "../ui/Card";
 import { CardHeader } from "../ui/CardHeader";
-import { formatTrimmedMeasure } from "./calibrationFormat";
 import { DetailTiles } from "../ui/DetailTiles";
+import { formatTrimmedMeasure } from "./calibrationFormat";
 
 /** The values that a saved run copied from its drill, with its field and gate setting. */
 export function RunSetupCard({ run, units }) {

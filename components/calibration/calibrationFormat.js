@@ -1,4 +1,4 @@
-import { convertSeedWeightFromLb } from "@levee/domain";
+import { convertSeedWeightFromLb, getRunTime } from "@levee/domain";
 import { formatShortDate, formatTime, getPhoneDate } from "../../utils/dateFormat";
 import { formatCount, formatNumber } from "../../utils/numberFormat";
 import { convertToDisplay, formatMeasure, getUnitLabel } from "../../utils/units";
@@ -36,6 +36,7 @@ export function formatDeviation(deviationPercent) {
 }
 
 /** Returns "Jun 7, 6:12 am". */
-export function formatRunTime(createdAt, today) {
-	return `${formatShortDate(getPhoneDate(createdAt), today)}, ${formatTime(createdAt)}`;
+export function formatRunTime(run, today) {
+	const timeMs = getRunTime(run);
+	return `${formatShortDate(getPhoneDate(timeMs), today)}, ${formatTime(timeMs)}`;
 }

@@ -1,7 +1,9 @@
 import { useSelector } from "react-redux";
 import { useCollections } from "../../hooks/useCollections";
-import { selectDrills } from "../../store/calibration/calibrationSelectors";
+import { selectListedDrills } from "../../store/calibration/calibrationSelectors";
 import { selectHasCopy } from "../../store/records/recordsSelectors";
+
+export const OFFLINE_MESSAGE = "You can still calibrate. Runs sync when you have signal.";
 
 const COLLECTION_NAMES = ["drills", "calibrationRuns"];
 
@@ -11,7 +13,7 @@ const COLLECTION_NAMES = ["drills", "calibrationRuns"];
  */
 export function useCalibrationSource() {
 	const source = useCollections(COLLECTION_NAMES);
-	const hasDrills = useSelector((state) => selectDrills(state).length > 0);
+	const hasDrills = useSelector((state) => selectListedDrills(state).length > 0);
 	const hasRunsCopy = useSelector((state) => selectHasCopy(state, "calibrationRuns"));
 	return { ...source, hasCopy: source.hasCopy || hasDrills, hasRunsCopy };
 }

@@ -117,6 +117,7 @@ export function useCalibrationWizard(initialDrill) {
 		measurements,
 		previousRun,
 		hasUnsavedInputs: !shallowEqual(inputs, cleanInputs),
+		hasUnsavedGateSetting: inputs.gateSetting !== cleanInputs.gateSetting,
 		differsFromDrill:
 			Boolean(drill && measurements) &&
 			!shallowEqual(pickDrillMeasurements(drill), pickDrillMeasurements(measurements)),

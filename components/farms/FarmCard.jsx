@@ -62,7 +62,7 @@ export const FarmCard = memo(function FarmCard({ group, index, farmCount, units 
 						icon="barn"
 					/>
 					<View style={styles.texts}>
-						<AppText testID="farm-name" variant="heading" numberOfLines={2}>
+						<AppText testID="farm-name" variant="heading">
 							{farm.name}
 						</AppText>
 						<AppText variant="secondary">{summary}</AppText>

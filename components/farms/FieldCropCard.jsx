@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/tokens";
+import { getFocusNextProps } from "../../utils/inputProps";
 import { ChipRow } from "../ui/ChipRow";
 import { DateField } from "../ui/DateField";
 import { FormCard } from "../ui/FormCard";
@@ -26,9 +27,7 @@ export function FieldCropCard({ form }) {
 					name="crop"
 					label="Crop"
 					autoCapitalize="words"
-					returnKeyType="next"
-					submitBehavior="submit"
-					onSubmitEditing={() => form.setFocus("variety")}
+					{...getFocusNextProps(form, "variety")}
 				/>
 				<ChipRow label="Common crops" options={COMMON_CROPS} value={crop} onChange={selectCrop} />
 			</View>

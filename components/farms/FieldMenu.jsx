@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
+import { useToastedSave } from "../../hooks/useToastedSave";
 import { selectUnits } from "../../store/account/accountSelectors";
 import { selectFarms } from "../../store/farms/farmSelectors";
 import { updateField } from "../../store/farms/farmThunks";
@@ -7,7 +8,6 @@ import { fieldSelected } from "../../store/weather/weatherSlice";
 import { openTab } from "../../utils/navigation";
 import { ActionSheet } from "../ui/ActionSheet";
 import { formatArea, formatCrop } from "./farmFormat";
-import { useToastedSave } from "./useToastedSave";
 
 /** The actions on an active field. `onMove` opens the farm picker. */
 export function FieldMenu({ field, onMove, onClose }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { useToastedSave } from "../../hooks/useToastedSave";
 import { deleteFarm, moveFarm } from "../../store/farms/farmThunks";
 import { useConfirm } from "../ui/ConfirmProvider";
 import { formatFieldCount } from "./farmFormat";
-import { useToastedSave } from "./useToastedSave";
 
 function describeDeletion(fieldCount) {
 	if (fieldCount === 0) return "The farm is removed from all your phones.";

@@ -17,10 +17,12 @@ const EDIT_OPTIONS = { shouldDirty: true };
  * boundary editor returns.
  */
 export function useFieldForm({ field, farmId, farms, units, drawnBoundary }) {
-	const farmIds = farms.map((farm) => farm.id);
+	const defaultValues = getFieldFormValues(field, { farmId, units });
+	// After another phone deletes the last farm, the field still saves, and is listed as archived.
+	const farmIds = farms.length > 0 ? farms.map((farm) => farm.id) : [defaultValues.farmId];
 	const form = useForm({
 		mode: "onTouched",
-		defaultValues: getFieldFormValues(field, { farmId, units }),
+		defaultValues,
 		resolver: valibotResolver(createFieldFormSchema(field, { farmIds, units })),
 	});
 	const locate = useLocateAction((position) => {

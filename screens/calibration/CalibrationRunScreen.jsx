@@ -30,7 +30,7 @@ export function CalibrationRunScreen({ navigation, route }) {
 		const rate = formatMeasure(run.rateLbAc, "seedRate", units);
 		const isConfirmed = await confirm({
 			title: "Delete this run?",
-			message: `The ${rate} run of ${formatRunTime(run.createdAt, today)} will leave the drill's history.`,
+			message: `The ${rate} run of ${formatRunTime(run, today)} will leave the drill's history.`,
 			confirmLabel: "Delete run",
 			isDestructive: true,
 		});
@@ -44,7 +44,7 @@ export function CalibrationRunScreen({ navigation, route }) {
 
 	return (
 		<Screen footer={deletion.errorMessage && <ErrorBanner message={deletion.errorMessage} />}>
-			<ScreenHeader title="Saved run" subtitle={formatRunTime(run.createdAt, today)}>
+			<ScreenHeader title="Saved run" subtitle={formatRunTime(run, today)}>
 				<IconButton icon="trash-can-outline" label="Delete run" onPress={deletion.run} />
 			</ScreenHeader>
 			<ScrollPage>

@@ -1,7 +1,10 @@
 import { useCallback } from "react";
 import { useSelector } from "react-redux";
 import { DrillCard } from "../../components/calibration/DrillCard";
-import { useCalibrationSource } from "../../components/calibration/useCalibrationSource";
+import {
+	OFFLINE_MESSAGE,
+	useCalibrationSource,
+} from "../../components/calibration/useCalibrationSource";
 import { RejectedEditsBanner } from "../../components/sync/RejectedEditsBanner";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { FloatingButton } from "../../components/ui/FloatingButton";
@@ -11,13 +14,13 @@ import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { useToday } from "../../hooks/useNow";
 import { selectUnits } from "../../store/account/accountSelectors";
-import { selectDrills } from "../../store/calibration/calibrationSelectors";
+import { selectListedDrills } from "../../store/calibration/calibrationSelectors";
 import { selectRejectedCount } from "../../store/sync/syncSelectors";
 import { formatCount } from "../../utils/numberFormat";
 
 export function CalibrationScreen({ navigation }) {
 	const source = useCalibrationSource();
-	const drills = useSelector(selectDrills);
+	const drills = useSelector(selectListedDrills);
 	const units = useSelector(selectUnits);
 	const hasRejectedEdits = useSelector(selectRejectedCount) > 0;
 	const today = useToday();
@@ -43,7 +46,7 @@ export function CalibrationScreen({ navigation }) {
 			</ScreenHeader>
 			<ListPage
 				source={source}
-				offlineMessage="You can still calibrate. Runs sync when you have signal."
+				offlineMessage={OFFLINE_MESSAGE}
 				hasFloatingButton={!isEmpty}
 				header={hasRejectedEdits ? <RejectedEditsBanner /> : null}
 				data={drills}

@@ -19,8 +19,10 @@ import { ScrollPage } from "../../components/ui/ScrollPage";
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
-import { selectDefaultDrill } from "../../store/calibration/calibrationSelectors";
-import { selectRecord } from "../../store/records/recordsSelectors";
+import {
+	selectDefaultDrill,
+	selectListedDrill,
+} from "../../store/calibration/calibrationSelectors";
 
 const STEPS = {
 	drill: { title: "Your drill", Content: DrillStep },
@@ -33,7 +35,7 @@ const STEPS = {
 /** Starts from the drill `route.params.drillId`, or from the default drill without it. */
 export function CalibrationWizardScreen({ navigation, route }) {
 	const initialDrill = useSelector(
-		(state) => selectRecord(state, "drills", route.params?.drillId) ?? selectDefaultDrill(state),
+		(state) => selectListedDrill(state, route.params?.drillId) ?? selectDefaultDrill(state),
 	);
 	const wizard = useCalibrationWizard(initialDrill);
 	const { stepIndex, stepName, drill } = wizard;

@@ -2,12 +2,15 @@ import { useCallback, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { DeletedRecordScreen } from "../../components/calibration/DeletedRecordScreen";
 import { DrillProfileCard } from "../../components/calibration/DrillProfileCard";
+import { RestoreDrillBanner } from "../../components/calibration/RestoreDrillBanner";
 import { RunCard } from "../../components/calibration/RunCard";
-import { useCalibrationSource } from "../../components/calibration/useCalibrationSource";
+import {
+	OFFLINE_MESSAGE,
+	useCalibrationSource,
+} from "../../components/calibration/useCalibrationSource";
 import { RejectedEditsBanner } from "../../components/sync/RejectedEditsBanner";
 import { ActionSheet } from "../../components/ui/ActionSheet";
 import { Button } from "../../components/ui/Button";
-import { CardHeader } from "../../components/ui/CardHeader";
 import { useConfirm } from "../../components/ui/ConfirmProvider";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { ErrorBanner } from "../../components/ui/ErrorBanner";
@@ -15,14 +18,14 @@ import { IconButton } from "../../components/ui/IconButton";
 import { ListPage } from "../../components/ui/ListPage";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
+import { SectionHeading } from "../../components/ui/SectionHeading";
 import { SourcePlaceholder } from "../../components/ui/SourceStatus";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
 import { useToday } from "../../hooks/useNow";
 import { selectUnits } from "../../store/account/accountSelectors";
-import { selectDrillRuns } from "../../store/calibration/calibrationSelectors";
+import { selectDrillRuns, selectListedDrill } from "../../store/calibration/calibrationSelectors";
 import { deleteDrill } from "../../store/calibration/calibrationThunks";
-import { selectRecord } from "../../store/records/recordsSelectors";
 import { formatCount } from "../../utils/numberFormat";
 
 export function DrillDetailScreen({ navigation, route }) {
@@ -31,7 +34,7 @@ export function DrillDetailScreen({ navigation, route }) {
 	const confirm = useConfirm();
 	const showToast = useToast();
 	const source = useCalibrationSource();
-	const drill = useSelector((state) => selectRecord(state, "drills", drillId));
+	const drill = useSelector((state) => selectListedDrill(state, drillId));
 	const runs = useSelector((state) => selectDrillRuns(state, drillId));
 	const units = useSelector(selectUnits);
 	const today = useToday();
@@ -101,12 +104,13 @@ export function DrillDetailScreen({ navigation, route }) {
 			</ScreenHeader>
 			<ListPage
 				source={source}
-				offlineMessage="You can still calibrate. Runs sync when you have signal."
+				offlineMessage={OFFLINE_MESSAGE}
 				header={
 					<>
 						<RejectedEditsBanner />
+						{drill.isDeleted ? <RestoreDrillBanner drill={drill} /> : null}
 						<DrillProfileCard drill={drill} units={units} />
-						{runs.length > 0 ? <CardHeader title="Run history" caption={runCountText} /> : null}
+						{runs.length > 0 ? <SectionHeading title="Run history" caption={runCountText} /> : null}
 					</>
 				}
 				data={runs}

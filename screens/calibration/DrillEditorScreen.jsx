@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from "react-redux";
 import { createDrillSchema, getDrillInputs } from "../../components/calibration/calibrationForms";
 import {
 	DrillNameField,
-	getFocusNextProps,
 	OpenersField,
 	RowSpacingField,
 	TargetRateField,
@@ -22,8 +21,10 @@ import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { selectUnits } from "../../store/account/accountSelectors";
-import { saveDrill } from "../../store/calibration/calibrationThunks";
-import { selectRecord } from "../../store/records/recordsSelectors";
+import { selectListedDrill } from "../../store/calibration/calibrationSelectors";
+import { saveDrill, updateDrill } from "../../store/calibration/calibrationThunks";
+import { getInvalidFormMessage } from "../../utils/formMessages";
+import { getFocusNextProps } from "../../utils/inputProps";
 
 /** Edits the drill `route.params.drillId`, or adds one without it. */
 export function DrillEditorScreen({ navigation, route }) {
@@ -31,9 +32,7 @@ export function DrillEditorScreen({ navigation, route }) {
 	const showToast = useToast();
 	// Snapshots, so that a change from another phone does not alter the meaning of typed text.
 	const [units] = useState(useSelector(selectUnits));
-	const [drill] = useState(
-		useSelector((state) => selectRecord(state, "drills", route.params?.drillId)),
-	);
+	const [drill] = useState(useSelector((state) => selectListedDrill(state, route.params?.drillId)));
 	const form = useForm({
 		mode: "onTouched",
 		defaultValues: getDrillInputs(drill, units),
@@ -44,7 +43,7 @@ export function DrillEditorScreen({ navigation, route }) {
 
 	const save = useAction(
 		form.handleSubmit(async (values) => {
-			await dispatch(saveDrill({ id: drill?.id, ...values }));
+			await dispatch(drill ? updateDrill(drill, values) : saveDrill(values));
 			showToast("Drill saved");
 			allowLeaving();
 			navigation.goBack();
@@ -55,7 +54,7 @@ export function DrillEditorScreen({ navigation, route }) {
 		<Screen
 			footer={
 				<>
-					<ErrorBanner message={save.errorMessage} />
+					<ErrorBanner message={save.errorMessage ?? getInvalidFormMessage(form.formState)} />
 					<Button label="Save drill" isBusy={save.isRunning} onPress={save.run} />
 				</>
 			}

@@ -3,7 +3,6 @@ import { useSelector } from "react-redux";
 import { FarmPickerSheet } from "../../components/farms/FarmPickerSheet";
 import { FieldCard } from "../../components/farms/FieldCard";
 import { OFFLINE_MESSAGE, useFarmSource } from "../../components/farms/useFarmSource";
-import { useToastedSave } from "../../components/farms/useToastedSave";
 import { RejectedEditsBanner } from "../../components/sync/RejectedEditsBanner";
 import { ActionSheet } from "../../components/ui/ActionSheet";
 import { AppText } from "../../components/ui/AppText";
@@ -11,6 +10,7 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { ListPage } from "../../components/ui/ListPage";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
+import { useToastedSave } from "../../hooks/useToastedSave";
 import { selectUnits } from "../../store/account/accountSelectors";
 import {
 	selectArchivedFields,

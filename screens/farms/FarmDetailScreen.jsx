@@ -1,15 +1,14 @@
 import { normalizeSearchText } from "@levee/domain";
 import { useState } from "react";
 import { useSelector } from "react-redux";
+import { DeletedFarmScreen } from "../../components/farms/DeletedFarmScreen";
 import { formatCrop, formatPlanting } from "../../components/farms/farmFormat";
 import { FarmPickerSheet } from "../../components/farms/FarmPickerSheet";
 import { FieldCard } from "../../components/farms/FieldCard";
 import { FieldMenu } from "../../components/farms/FieldMenu";
 import { FieldStats } from "../../components/farms/FieldStats";
-import { MissingRecordScreen } from "../../components/farms/MissingRecordScreen";
 import { useFarmActions } from "../../components/farms/useFarmActions";
 import { OFFLINE_MESSAGE, useFarmSource } from "../../components/farms/useFarmSource";
-import { useToastedSave } from "../../components/farms/useToastedSave";
 import { RejectedEditsBanner } from "../../components/sync/RejectedEditsBanner";
 import { ActionSheet } from "../../components/ui/ActionSheet";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -20,6 +19,7 @@ import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { SearchBar } from "../../components/ui/SearchBar";
 import { useToday } from "../../hooks/useNow";
+import { useToastedSave } from "../../hooks/useToastedSave";
 import { selectUnits } from "../../store/account/accountSelectors";
 import {
 	selectArchivedFieldsOfFarm,
@@ -53,9 +53,12 @@ export function FarmDetailScreen({ navigation, route }) {
 	const [menuFieldId, setMenuFieldId] = useState(null);
 	const [movingField, setMovingField] = useState(null);
 
-	if (!group) return <MissingRecordScreen kind="farm" />;
+	if (!group) return <DeletedFarmScreen />;
 	const { farm, fields } = group;
 	const hasFields = fields.length > 0;
+	const matchingFields = filterFields(fields, searchText);
+	// An empty state has its own button, which the floating one would cover.
+	const hasAddButton = matchingFields.length > 0;
 	const menuField = fields.find((field) => field.id === menuFieldId);
 	const openFieldEditor = () => navigation.navigate("FieldEditor", { farmId });
 
@@ -111,8 +114,8 @@ export function FarmDetailScreen({ navigation, route }) {
 			<ListPage
 				source={source}
 				offlineMessage={OFFLINE_MESSAGE}
-				hasFloatingButton={hasFields}
-				data={filterFields(fields, searchText)}
+				hasFloatingButton={hasAddButton}
+				data={matchingFields}
 				renderItem={({ item }) => (
 					<FieldCard
 						field={item}
@@ -124,7 +127,7 @@ export function FarmDetailScreen({ navigation, route }) {
 				header={header}
 				empty={empty}
 			/>
-			{hasFields ? <FloatingButton label="Add field" onPress={openFieldEditor} /> : null}
+			{hasAddButton ? <FloatingButton label="Add field" onPress={openFieldEditor} /> : null}
 			{isFarmMenuOpen ? (
 				<ActionSheet
 					title={farm.name}

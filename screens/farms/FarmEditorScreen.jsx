@@ -2,7 +2,7 @@ import { valibotResolver } from "@hookform/resolvers/valibot";
 import { farmDetailsSchema } from "@levee/domain";
 import { useForm } from "react-hook-form";
 import { useDispatch, useSelector } from "react-redux";
-import { MissingRecordScreen } from "../../components/farms/MissingRecordScreen";
+import { DeletedFarmScreen } from "../../components/farms/DeletedFarmScreen";
 import { Button } from "../../components/ui/Button";
 import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { FormCard } from "../../components/ui/FormCard";
@@ -50,7 +50,7 @@ export function FarmEditorScreen({ navigation, route }) {
 
 	const save = useAction(() => handleSubmit(farmId ? saveName : saveNewFarm)());
 
-	if (farmId && !farm) return <MissingRecordScreen kind="farm" />;
+	if (farmId && !farm) return <DeletedFarmScreen />;
 	const footer = (
 		<>
 			<ErrorBanner message={save.errorMessage} />

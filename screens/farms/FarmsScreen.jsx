@@ -5,6 +5,7 @@ import { FarmCard } from "../../components/farms/FarmCard";
 import { FieldStats } from "../../components/farms/FieldStats";
 import { ReorderableCardList } from "../../components/farms/ReorderableCardList";
 import { useFarmActions } from "../../components/farms/useFarmActions";
+import { OFFLINE_MESSAGE, useFarmSource } from "../../components/farms/useFarmSource";
 import { RejectedEditsBanner } from "../../components/sync/RejectedEditsBanner";
 import { AppText } from "../../components/ui/AppText";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -19,7 +20,6 @@ import {
 	selectFarmGroups,
 } from "../../store/farms/farmSelectors";
 import { formatCount } from "../../utils/numberFormat";
-import { OFFLINE_MESSAGE, useFarmSource } from "../../components/farms/useFarmSource";
 
 export function FarmsScreen({ navigation }) {
 	const source = useFarmSource();

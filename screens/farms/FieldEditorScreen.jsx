@@ -9,12 +9,12 @@ import {
 	getFieldChanges,
 } from "../../components/farms/fieldForm";
 import { FieldLocationInput } from "../../components/farms/FieldLocationInput";
-import { MissingRecordScreen } from "../../components/farms/MissingRecordScreen";
 import { useFieldForm } from "../../components/farms/useFieldForm";
 import { Button } from "../../components/ui/Button";
 import { useConfirm } from "../../components/ui/ConfirmProvider";
 import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { FormCard } from "../../components/ui/FormCard";
+import { MissingRecordScreen } from "../../components/ui/MissingRecordScreen";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
@@ -27,6 +27,7 @@ import { selectUnits } from "../../store/account/accountSelectors";
 import { selectFarms } from "../../store/farms/farmSelectors";
 import { addField, updateField } from "../../store/farms/farmThunks";
 import { selectRecord } from "../../store/records/recordsSelectors";
+import { getInvalidFormMessage } from "../../utils/formMessages";
 
 function getMismatchDialog({ enteredAcres, computedAcres }, units) {
 	const formatAcres = (acres) => `${formatAcresInput(acres, units)} ${AREA_UNIT_NAMES[units].noun}`;
@@ -85,10 +86,19 @@ export function FieldEditorScreen({ navigation, route }) {
 		});
 	}
 
-	if (fieldId && !(field && storedField)) return <MissingRecordScreen kind="field" />;
+	if (fieldId && !(field && storedField)) {
+		return (
+			<MissingRecordScreen
+				screenTitle="Field"
+				icon="sprout"
+				title="This field is gone"
+				message="It is no longer on this phone."
+			/>
+		);
+	}
 	const footer = (
 		<>
-			<ErrorBanner message={save.errorMessage} />
+			<ErrorBanner message={save.errorMessage ?? getInvalidFormMessage(form.formState)} />
 			<Button
 				label="Save field"
 				disabled={locate.isRunning}
@@ -113,12 +123,14 @@ export function FieldEditorScreen({ navigation, route }) {
 						autoCapitalize="words"
 						autoComplete="off"
 					/>
-					<SelectField
-						control={form.control}
-						name="farmId"
-						label="Farm"
-						options={farms.map((farm) => ({ value: farm.id, label: farm.name }))}
-					/>
+					{farms.length > 0 ? (
+						<SelectField
+							control={form.control}
+							name="farmId"
+							label="Farm"
+							options={farms.map((farm) => ({ value: farm.id, label: farm.name }))}
+						/>
+					) : null}
 				</FormCard>
 				<FormCard title="Location and size">
 					<FieldLocationInput form={form} locate={locate} onDrawBoundary={openBoundaryEditor} />

@@ -108,6 +108,15 @@ test("warns of a small area with the turns needed, and still gives the result", 
 	expect(screen.getByText(/Use at least 44 turns\./)).toBeOnTheScreen();
 });
 
+test("repeats the small area warning on the step where the wheel is turned", async () => {
+	await openWizardWithDrill();
+
+	await completeSteps({}, {}, { "Wheel turns": "1" });
+
+	expect(await screen.findByText("Weigh seed")).toBeOnTheScreen();
+	expect(screen.getByText("Run more turns")).toBeOnTheScreen();
+});
+
 test("questions a weight in grams that was entered as pounds", async () => {
 	await openWizardWithDrill();
 
@@ -169,6 +178,17 @@ test("Run again returns to an empty weighing step, with the last result", async 
 
 	expect(screen.getByLabelText("Seed weight")).toHaveDisplayValue("");
 	expect(screen.getByText("Last run: 1.8 lb, or 12.5 lb/ac")).toBeOnTheScreen();
+});
+
+test("Run again asks before it discards a typed gate setting", async () => {
+	await openWizardWithNoDrills();
+	await completeSteps(...NEW_DRILL_STEPS);
+	await typeInto("Gate setting", "18");
+
+	await press("Run again");
+	await answerDialog("Keep editing");
+
+	expect(screen.getByLabelText("Gate setting")).toHaveDisplayValue("18");
 });
 
 test("starts from the drill with the newest run", async () => {

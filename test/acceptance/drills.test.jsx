@@ -28,6 +28,10 @@ async function chooseDrillOption(label) {
 	await press(label);
 }
 
+async function findGateTexts() {
+	return (await screen.findAllByText(/^Gate /)).map((text) => text.props.children);
+}
+
 function waitForDrillEdit(account) {
 	return waitForServerRecords(account, "drills", ([drill]) => drill?.updatedAt > 1);
 }
@@ -97,6 +101,21 @@ test("saving a drill untouched in metric leaves its stored values exactly", asyn
 	expect(await waitForDrillEdit(account)).toMatchObject([drillValues]);
 });
 
+test("saving a drill keeps a change that synced while the form was open", async () => {
+	const { account, drill } = await createDrillOwner();
+	const phone = await openDrill(account);
+	await chooseDrillOption("Edit drill");
+	await typeInto("Target rate", "23");
+
+	await admin.updateRecord("drills", drill.id, { openers: 24, updatedAt: 2 });
+	await phone.resume();
+	await screen.findByLabelText("Openers: 24", { includeHiddenElements: true });
+	await press("Save drill");
+
+	expect(await screen.findByLabelText("Target: 23 lb/ac")).toBeOnTheScreen();
+	expect(screen.getByLabelText("Openers: 24")).toBeOnTheScreen();
+});
+
 test("lists only the drill's own runs, newest first", async () => {
 	const { account, drill } = await createDrillOwner();
 	await admin.writeRecords("calibrationRuns", [
@@ -108,8 +127,23 @@ test("lists only the drill's own runs, newest first", async () => {
 
 	await openDrill(account);
 
-	const gateTexts = (await screen.findAllByText(/^Gate /)).map((text) => text.props.children);
-	expect(gateTexts).toEqual(["Gate 18", "Gate 20", "Gate 16"]);
+	expect(await findGateTexts()).toEqual(["Gate 18", "Gate 20", "Gate 16"]);
+});
+
+test("a run from a phone whose clock was years ahead does not stay the newest", async () => {
+	const { account, drill } = await createDrillOwner();
+	await admin.writeRecords("calibrationRuns", [
+		buildCalibrationRun(drill, {
+			gateSetting: "16",
+			createdAt: Date.UTC(2099, 0),
+			updatedAt: 1000,
+		}),
+		buildCalibrationRun(drill, { gateSetting: "18", createdAt: 2000 }),
+	]);
+
+	await openDrill(account);
+
+	expect(await findGateTexts()).toEqual(["Gate 18", "Gate 16"]);
 });
 
 test("deleting a drill names its runs and deletes them", async () => {
@@ -136,7 +170,8 @@ test("deletes a run", async () => {
 });
 
 test("says when another phone has deleted the open drill", async () => {
-	const { drill } = await openDrillWithRun();
+	const { account, drill } = await createDrillOwner();
+	await openDrill(account);
 	await admin.updateRecord("drills", drill.id, { updatedAt: 2, deletedAt: 2 });
 
 	await pullToRefresh();

@@ -215,6 +215,20 @@ test("a save keeps a change that synced while the form was open", async () => {
 	await expectServerRecord("fields", fields[0].id, { variety: "Ozark", acres: 42 });
 });
 
+test("a new field still saves after another phone deletes the only farm", async () => {
+	const { account, phone, farms } = await launchOnFarms();
+	await fillNewField();
+
+	await admin.updateRecord("farms", farms[0].id, { deletedAt: 2, updatedAt: 2 });
+	await phone.resume();
+	await screen.findByText("This farm is gone", { includeHiddenElements: true });
+	await press("Save field");
+
+	await waitFor(async () =>
+		expect(await findServerFields(account)).toMatchObject([{ name: "North 40" }]),
+	);
+});
+
 test("leaving an edited form asks first", async () => {
 	await launchOnFarms();
 	await fillNewField();

@@ -1,13 +1,17 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
-import { selectDefaultDrill, selectDrills } from "../../../store/calibration/calibrationSelectors";
+import {
+	selectDefaultDrill,
+	selectListedDrills,
+} from "../../../store/calibration/calibrationSelectors";
+import { getFocusNextProps } from "../../../utils/inputProps";
 import { FormCard } from "../../ui/FormCard";
 import { OptionSheet } from "../../ui/OptionSheet";
 import { PickerField } from "../../ui/PickerField";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { formatDrillSummary } from "../calibrationFormat";
 import { DrillDrawing } from "../drawings/DrillDrawing";
-import { DrillNameField, getFocusNextProps, TargetRateField } from "../DrillFields";
+import { DrillNameField, TargetRateField } from "../DrillFields";
 import { GuideCard } from "./GuideCard";
 
 const IS_NEW_OPTIONS = [
@@ -45,7 +49,7 @@ export function DrillStep({ wizard }) {
 }
 
 function DrillPicker({ drill, units, onChoose }) {
-	const drills = useSelector(selectDrills);
+	const drills = useSelector(selectListedDrills);
 	const [isOpen, setIsOpen] = useState(false);
 	return (
 		<>

@@ -1,9 +1,10 @@
 import { useEffect } from "react";
+import { getFocusNextProps } from "../../../utils/inputProps";
 import { EqualRow } from "../../ui/EqualRow";
 import { FormCard } from "../../ui/FormCard";
 import { TextField } from "../../ui/TextField";
 import { OpenersDrawing } from "../drawings/OpenersDrawing";
-import { getFocusNextProps, OpenersField, RowSpacingField } from "../DrillFields";
+import { OpenersField, RowSpacingField } from "../DrillFields";
 import { GuideCard } from "./GuideCard";
 
 export function OpenersStep({ wizard }) {

@@ -9,6 +9,7 @@ import { TextField } from "../../ui/TextField";
 import { formatScaleReading } from "../calibrationFormat";
 import { WEIGHT_UNITS } from "../calibrationForms";
 import { ScaleDrawing } from "../drawings/ScaleDrawing";
+import { MoreTurnsBanner } from "../MoreTurnsBanner";
 import { GuideCard } from "./GuideCard";
 
 export function WeightStep({ wizard }) {
@@ -23,6 +24,7 @@ export function WeightStep({ wizard }) {
 
 	return (
 		<>
+			<MoreTurnsBanner setup={setup} units={units} />
 			<GuideCard
 				drawing={<ScaleDrawing />}
 				guidance={`Give the wheel ${formatCount(setup.turns, "turn")}, then weigh the seed from ${formatCount(setup.sampledOpenerCount, "opener")}.`}

@@ -1,9 +1,10 @@
 import { measureCalibrationStrip } from "@levee/domain";
+import { getFocusNextProps } from "../../../utils/inputProps";
 import { FormCard } from "../../ui/FormCard";
 import { TextField } from "../../ui/TextField";
 import { formatStripArea, formatTrimmedMeasure } from "../calibrationFormat";
 import { WheelDrawing } from "../drawings/WheelDrawing";
-import { getFocusNextProps, WheelCircumferenceField } from "../DrillFields";
+import { WheelCircumferenceField } from "../DrillFields";
 import { MoreTurnsBanner } from "../MoreTurnsBanner";
 import { GuideCard } from "./GuideCard";
 

@@ -46,6 +46,10 @@ export const scenarios = {
 		await press("Gate 20 · North 40");
 		await waitForText("Setup for this run");
 		await capture("run", { height: 1000 });
+		await press("Delete run");
+		await waitForText("Delete this run?");
+		await capture("run-delete");
+		await press("Cancel");
 		await press("Back");
 		await press("Drill options");
 		await capture("drill-options");
@@ -96,6 +100,10 @@ export const scenarios = {
 		await capture("step-4-again");
 		await completeStep(driver, { "Seed weight": "2.2" });
 		await fill("Gate setting", "18.5");
+		await press("Run again");
+		await waitForText("Run again without saving?");
+		await capture("run-again-unsaved");
+		await press("Keep editing");
 		await press(/^Field: /);
 		await press("North 40");
 		await press("Save run");
@@ -158,12 +166,22 @@ export const scenarios = {
 	async conflicts({ admin, page, open, openDrawerItem, press, fill, waitForText, capture }) {
 		const { account } = await createGrower(admin);
 		const drill = buildDrill(account.uid);
-		await admin.writeRecords("drills", [drill]);
+		const deletedDrill = buildDrill(account.uid, { name: "Levee drill", deletedAt: 1 });
+		await admin.writeRecords("drills", [drill, deletedDrill]);
+		await admin.writeRecords("calibrationRuns", [
+			buildCalibrationRun(deletedDrill, { createdAt: Date.now() - DAY_MS }),
+		]);
 		await page.route(FIRESTORE_COMMITS, (route) =>
 			route.fulfill({ status: 403, json: { error: { status: "PERMISSION_DENIED" } } }),
 		);
 		await open(account);
 		await openDrawerItem("Drill Calibration");
+		await waitForText("Deleted");
+		await capture("drills-with-deleted");
+		await press(deletedDrill.name);
+		await waitForText("Deleted drill");
+		await capture("deleted-with-runs");
+		await press("Back");
 		await press(drill.name);
 		await press("Drill options");
 		await press("Edit drill");

@@ -190,6 +190,38 @@ export const scenarios = {
 		await capture("boundary-long-metric");
 	},
 
+	async deletedElsewhere({ page, admin, open, openTab, press, fill, waitForText, capture }) {
+		const account = await admin.createAccount();
+		const farm = buildFarm(account.uid);
+		await admin.writeRecords("farms", [farm]);
+		await admin.writeRecords("fields", [buildField(farm)]);
+		await open(account);
+		await openTab("Farms");
+		await waitForText("Field: 1");
+		await press(farm.name);
+		await press("Farm options");
+		await press("Rename");
+		await waitForText("Rename farm");
+		await capture("rename");
+		await admin.updateRecord("farms", farm.id, { updatedAt: 2, deletedAt: 2 });
+		await press("Close");
+		await waitForText("This farm is gone");
+		await capture("deleted-elsewhere");
+		await press("Go back");
+		await press("Archived: 1");
+		await press("North 40");
+		await waitForText("It needs a farm to go in.");
+		await capture("restore-without-farm");
+		await press("Add a farm");
+		await fill("Farm name", "Lease");
+		await page.evaluate(() => {
+			window.leveePreview.services.storage.multiSet = () => Promise.reject(new Error("disk full"));
+		});
+		await press("Save farm");
+		await waitForText(/^This phone could not save it/);
+		await capture("farm-editor-save-failed");
+	},
+
 	async syncStates({ page, admin, open, openTab, press, waitForText, capture }) {
 		const account = await createSampleAccount(admin);
 		const stalledRoutes = [];

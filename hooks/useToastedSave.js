@@ -1,6 +1,6 @@
 import { useDispatch } from "react-redux";
-import { describeError } from "../../utils/errorMessages";
-import { useToast } from "../ui/ToastProvider";
+import { describeError } from "../utils/errorMessages";
+import { useToast } from "../components/ui/ToastProvider";
 
 /**
  * Returns `save(thunk, successMessage)` for an edit that has no form. It shows the outcome in a
