@@ -7,6 +7,7 @@ import { OUTPUT_DIRECTORY } from "../scripts/processes.js";
 import { createPreviewDriver, openPhonePage } from "./previewDriver.js";
 
 const SCENARIO_DIRECTORY = path.join(import.meta.dirname, "scenarios");
+const CONCURRENT_PAGE_COUNT = 2;
 const CHROMIUM_ARGS = [
 	"--disable-background-networking",
 	"--disable-component-update",
@@ -63,15 +64,22 @@ export async function captureScenarios({
 
 	const browser = await chromium.launch({ executablePath, args: CHROMIUM_ARGS });
 	const admin = createEmulatorAdmin(DEV_SUITE);
+	const queue = [...scenarios];
 	let failureCount = 0;
-	for (const scenario of scenarios) {
-		const errors = await runScenario(scenario, { browser, admin, layoutNames });
-		console.log(
-			`${errors.length === 0 ? "ok    " : "FAILED"} ${scenario.feature}: ${scenario.name}`,
-		);
-		for (const error of errors) console.log(`       ${error.slice(0, 1200)}`);
-		if (errors.length > 0) failureCount += 1;
+
+	async function runQueuedScenarios() {
+		while (queue.length > 0) {
+			const scenario = queue.shift();
+			const errors = await runScenario(scenario, { browser, admin, layoutNames });
+			console.log(
+				`${errors.length === 0 ? "ok    " : "FAILED"} ${scenario.feature}: ${scenario.name}`,
+			);
+			for (const error of errors) console.log(`       ${error.slice(0, 1200)}`);
+			if (errors.length > 0) failureCount += 1;
+		}
 	}
+
+	await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, runQueuedScenarios));
 	await browser.close();
 	console.log(
 		`${scenarios.length - failureCount} scenarios captured in output/screenshots, ${failureCount} failed`,
