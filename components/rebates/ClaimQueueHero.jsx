@@ -1,14 +1,11 @@
 import { sumDecimals } from "@levee/domain";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
-import { spacing } from "../../constants/tokens";
 import { formatCount, formatMoney } from "../../utils/numberFormat";
 import { Button } from "../ui/Button";
 import { CardStatus } from "../ui/CardStatus";
-import { GradientCard } from "../ui/GradientCard";
 import { RowCard } from "../ui/RowCard";
-import { SkeletonBlock, SkeletonGroup } from "../ui/Skeleton";
-import { FigureHero } from "./FigureHero";
+import { SkeletonGroup } from "../ui/Skeleton";
+import { FigureHero, FigureHeroSkeleton } from "./FigureHero";
 
 /** The number and worth of the claims in `queue`, the submitted queue of useClaimQueue. */
 export function ClaimQueueHero({ queue }) {
@@ -17,14 +14,9 @@ export function ClaimQueueHero({ queue }) {
 
 	if (queue.isLoading) {
 		return (
-			<GradientCard style={styles.skeleton}>
-				<SkeletonGroup>
-					<SkeletonBlock isOnDark width="35%" height={12} />
-					<SkeletonBlock isOnDark width="50%" height={34} />
-					<SkeletonBlock isOnDark width="60%" />
-					<SkeletonBlock isOnDark height={44} />
-				</SkeletonGroup>
-			</GradientCard>
+			<SkeletonGroup>
+				<FigureHeroSkeleton />
+			</SkeletonGroup>
 		);
 	}
 	if (!queue.hasCopy) {
@@ -62,7 +54,3 @@ export function ClaimQueueHero({ queue }) {
 		</FigureHero>
 	);
 }
-
-const styles = StyleSheet.create({
-	skeleton: { paddingVertical: spacing.xl },
-});

@@ -3,6 +3,7 @@ import { useToday } from "../../hooks/useNow";
 import { ListPage } from "../ui/ListPage";
 import { EvidenceItem } from "./EvidenceItem";
 import { listEvidenceItems } from "./evidenceItems";
+import { FigureHeroSkeleton } from "./FigureHero";
 import { RebateCardSkeleton } from "./RebateCard";
 
 /**
@@ -22,7 +23,11 @@ export function EvidencePage({ program, invoices, claim, invoiceRoute, ...pagePr
 			renderItem={({ item }) => (
 				<EvidenceItem item={item} program={program} invoiceRoute={invoiceRoute} today={today} />
 			)}
-			skeleton={<RebateCardSkeleton cardCount={3} />}
+			skeleton={
+				<RebateCardSkeleton cardCount={2}>
+					<FigureHeroSkeleton />
+				</RebateCardSkeleton>
+			}
 			{...pageProps}
 		/>
 	);

@@ -3,6 +3,7 @@ import { colors, spacing } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { GradientCard } from "../ui/GradientCard";
+import { SkeletonBlock } from "../ui/Skeleton";
 
 /** The navy card that leads a screen: a `label`, one large `figure`, a `title` and a `caption`. */
 export function FigureHero({ label, badge, figure, title, caption, children }) {
@@ -28,6 +29,17 @@ export function FigureHero({ label, badge, figure, title, caption, children }) {
 	);
 }
 
+export function FigureHeroSkeleton() {
+	return (
+		<GradientCard style={styles.skeleton}>
+			<SkeletonBlock isOnDark width="35%" height={12} />
+			<SkeletonBlock isOnDark width="50%" height={34} />
+			<SkeletonBlock isOnDark width="60%" />
+			<SkeletonBlock isOnDark width="45%" height={12} />
+		</GradientCard>
+	);
+}
+
 const styles = StyleSheet.create({
 	card: { gap: 2 },
 	labelRow: {
@@ -37,5 +49,6 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		gap: spacing.xs,
 	},
+	skeleton: { gap: spacing.md },
 	footer: { marginTop: spacing.md },
 });

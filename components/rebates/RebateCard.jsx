@@ -67,9 +67,11 @@ export const RebateCard = memo(function RebateCard({ summary, today }) {
 	);
 });
 
-export function RebateCardSkeleton({ cardCount }) {
+/** `children` go above the cards. */
+export function RebateCardSkeleton({ cardCount, children }) {
 	return (
 		<SkeletonGroup>
+			{children}
 			{Array.from({ length: cardCount }, (unused, index) => (
 				<Card key={index} style={styles.skeleton}>
 					<SkeletonBlock width="60%" height={16} />

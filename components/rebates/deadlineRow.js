@@ -27,10 +27,14 @@ function describeOpenClaim(summary, today) {
 		const title = `${describeRemainder(summary)} to go`;
 		return { title, detail: `buy by ${endDate}`, icon: TAG_ICON, tone: "info" };
 	}
-	// The shortfall matters only to a buyer, for whom staff may have an invoice still to enter.
-	const hasPurchases = progress.invoiceIds.length > 0;
-	const title = hasPurchases ? `${describeRemainder(summary)} short` : "Nothing to claim";
-	return { title, detail: `ended ${endDate}`, icon: "tag-off-outline", tone: "unknown" };
+	const endedRow = { icon: "tag-off-outline", tone: "unknown" };
+	if (progress.invoiceIds.length === 0) {
+		return { ...endedRow, title: "Nothing to claim", detail: `ended ${endDate}` };
+	}
+	// Until the deadline, an invoice that staff have yet to enter can still reach the threshold.
+	const deadline = formatUnbrokenDate(program.claimDeadline, today);
+	const title = `${describeRemainder(summary)} short`;
+	return { ...endedRow, title, detail: `ended ${endDate}, claims close ${deadline}` };
 }
 
 function describeFrozenClaim(summary) {

@@ -24,7 +24,7 @@ test.each([
 	[AFTER_END, 5200, null, "Claim about $156.00", "Spring · 7 days left"],
 	["2027-06-10", 5200, "draft", "Claim about $156.00", "Spring · Last day"],
 	[BEFORE_END, 4200, null, "$800 to go", "Spring · buy by May 31"],
-	[AFTER_END, 4200, null, "$800 short", "Spring · ended May 31"],
+	[AFTER_END, 4200, null, "$800 short", "Spring · ended May 31, claims close Jun 10"],
 	[AFTER_END, 0, null, "Nothing to claim", "Spring · ended May 31"],
 	[AFTER_END, 5200, "rejected", "Resubmit for about $156.00", "Spring · 7 days left"],
 	[AFTER_END, 0, "rejected", "Claim rejected", "Spring · 7 days left"],

@@ -18,10 +18,9 @@ import { FormCard } from "../../components/ui/FormCard";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { TextField } from "../../components/ui/TextField";
-import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
 import { useCollections } from "../../hooks/useCollections";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFinishForm } from "../../hooks/useFinishForm";
 import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { useToday } from "../../hooks/useNow";
 import { useServerNow } from "../../hooks/useServerNow";
@@ -34,11 +33,10 @@ import { formatMoney } from "../../utils/numberFormat";
 const resolver = valibotResolver(v.object({ note: claimNoteSchema }));
 
 /** Opens only from a program that is in the store, and programs are never removed. */
-export function ClaimEditorScreen({ navigation, route }) {
+export function ClaimEditorScreen({ route }) {
 	const { programId } = route.params;
 	const dispatch = useDispatch();
 	const confirm = useConfirm();
-	const showToast = useToast();
 	// The keyboard leaves a small phone no room for both the amount card and the inputs.
 	const isKeyboardVisible = useIsKeyboardVisible();
 	const source = useCollections(REBATE_COLLECTIONS);
@@ -54,7 +52,7 @@ export function ClaimEditorScreen({ navigation, route }) {
 		mode: "onTouched",
 		defaultValues: { note: claim?.growerNote ?? "" },
 	});
-	const allowLeaving = useDiscardGuard(formState.isDirty);
+	const finishForm = useFinishForm(formState.isDirty);
 
 	function confirmEarlySubmission() {
 		return confirm({
@@ -72,9 +70,7 @@ export function ClaimEditorScreen({ navigation, route }) {
 
 		const functionName = isDraft ? "saveClaimDraft" : "submitClaim";
 		const { amountEstimated } = await dispatch(sendClaim(functionName, { programId, note }));
-		showToast(isDraft ? "Draft saved" : `Claim submitted for ${formatMoney(amountEstimated)}`);
-		allowLeaving();
-		if (navigation.isFocused()) navigation.goBack();
+		finishForm(isDraft ? "Draft saved" : `Claim submitted for ${formatMoney(amountEstimated)}`);
 	}, GROWER_CLAIM_MESSAGES);
 
 	const footer = (

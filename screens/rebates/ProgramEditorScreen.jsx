@@ -15,10 +15,9 @@ import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
 import { TextField } from "../../components/ui/TextField";
-import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
 import { useCollections } from "../../hooks/useCollections";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFinishForm } from "../../hooks/useFinishForm";
 import { useToday } from "../../hooks/useNow";
 import { useServices } from "../../hooks/useServices";
 import { selectRecord } from "../../store/records/recordsSelectors";
@@ -27,9 +26,8 @@ import { getInvalidFormMessage } from "../../utils/formMessages";
 
 const resolver = valibotResolver(programFormSchema);
 
-export function ProgramEditorScreen({ navigation, route }) {
+export function ProgramEditorScreen({ route }) {
 	const dispatch = useDispatch();
-	const showToast = useToast();
 	const today = useToday();
 	const { createId } = useServices();
 	const source = useCollections(["products"]);
@@ -46,7 +44,7 @@ export function ProgramEditorScreen({ navigation, route }) {
 		defaultValues: getProgramFormValues(program, today),
 	});
 	const { isDirty, isSubmitted } = formState;
-	const allowLeaving = useDiscardGuard(isDirty);
+	const finishForm = useFinishForm(isDirty);
 
 	// Changing one input can clear the error of another, such as a date or the unit.
 	const formValues = useWatch({ control });
@@ -62,9 +60,7 @@ export function ProgramEditorScreen({ navigation, route }) {
 		await dispatch(
 			callServer("saveRebateProgram", { id: programId, ...values }, ["rebatePrograms"]),
 		);
-		showToast("Program saved");
-		allowLeaving();
-		if (navigation.isFocused()) navigation.goBack();
+		finishForm("Program saved");
 	}, PROGRAM_MESSAGES);
 
 	const footer = (

@@ -158,7 +158,7 @@ export const scenarios = {
 		await capture("list-empty");
 	},
 
-	async staffPrograms({ open, press, waitForText, setOnline, capture }) {
+	async staffPrograms({ open, press, fill, waitForText, failRequests, setOnline, capture }) {
 		await open(getSeedLogin("staff"));
 		await waitForText("Awaiting a decision");
 		await capture("staff");
@@ -168,7 +168,15 @@ export const scenarios = {
 		await press("Fungicide Volume");
 		await waitForText("Save program");
 		await capture("program-editor", { height: 1500 });
+		await fill("Program name", LONG_PROGRAM_NAME);
+		await failRequests(/saveRebateProgram/);
+		await press("Save program");
+		await waitForText(/^Levee could not be reached/);
+		await capture("program-editor-failed");
 		await press("Close");
+		await waitForText("Discard your changes?");
+		await capture("program-editor-discard");
+		await press("Discard");
 		await press("New program");
 		await press("Save program");
 		await waitForText("Enter a name.");
@@ -184,7 +192,7 @@ export const scenarios = {
 		await capture("staff-offline");
 	},
 
-	async staffClaims({ admin, open, press, fill, waitForText, capture }) {
+	async staffClaims({ page, admin, open, press, fill, waitForText, setOnline, capture }) {
 		await createClaimant(admin, {
 			hasVoidedInvoice: true,
 			history: [{ status: "submitted", at: Date.now() - DAY_MS }],
@@ -195,12 +203,25 @@ export const scenarios = {
 		await waitForText(LONG_BUSINESS_NAME);
 		await capture("staff-claims");
 		await press("To pay");
+		const failRequests = await stallCollection(page, "invoices");
 		await press("Seed Loyalty");
+		await waitForText("Loading");
+		await capture("claim-review-loading");
+		failRequests();
+		await waitForText("Could not load");
+		await capture("claim-review-failed");
+		await page.unrouteAll();
+		await press("Retry");
 		await press("Mark paid");
 		await waitForText("Mark $840.00 as paid?");
 		await capture("claim-mark-paid");
 		await press("Cancel");
+		await setOnline(false);
+		await waitForText("Offline");
+		await capture("claim-review-offline");
 		await press("Back");
+		await capture("staff-claims-offline");
+		await setOnline(true);
 		await press("To decide");
 		await press(LONG_BUSINESS_NAME);
 		await waitForText("Changed since it was submitted");
@@ -228,6 +249,10 @@ export const scenarios = {
 		failRequests();
 		await waitForText("Could not load claims.");
 		await capture("staff-failed");
+		await press("Claims");
+		await waitForText("Could not load");
+		await capture("staff-claims-failed");
+		await press("Back");
 		await routeCollection(page, "rebateClaims", answerWithNoRecords);
 		await press("Retry claims");
 		await waitForText("All caught up");
