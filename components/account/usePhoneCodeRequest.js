@@ -26,6 +26,7 @@ export function usePhoneCodeRequest() {
 	 * or the user left the code step and came back.
 	 */
 	async function ensureCodeSent(phone) {
+		if (sentCode?.phone === phone && getNowMs() < sentCode.resendAt) return;
 		try {
 			await sendCode(phone);
 		} catch (error) {

@@ -1,12 +1,11 @@
 import { contactDetailsSchema, formatPhoneNumber } from "@levee/domain";
 import { NameFields } from "../../components/account/AccountFields";
 import { AuthPage } from "../../components/account/AuthPage";
+import { PrivacyButton } from "../../components/account/PrivacyButton";
 import { SubmitButton } from "../../components/account/SubmitButton";
 import { useAccountForm } from "../../components/account/useAccountForm";
 import { Button } from "../../components/ui/Button";
 import { FormCard } from "../../components/ui/FormCard";
-import { TextButton } from "../../components/ui/TextButton";
-import { colors } from "../../constants/tokens";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useServices } from "../../hooks/useServices";
 import { useSession } from "../../hooks/useSession";
@@ -40,11 +39,7 @@ export function PhoneSignUpScreen({ navigation, route }) {
 			<FormCard title="New to Levee">
 				<NameFields form={form} />
 			</FormCard>
-			<TextButton
-				label="What Levee keeps about you"
-				color={colors.onDark}
-				onPress={() => navigation.navigate("Privacy")}
-			/>
+			<PrivacyButton />
 		</AuthPage>
 	);
 }

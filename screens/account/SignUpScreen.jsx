@@ -7,11 +7,10 @@ import {
 } from "../../components/account/AccountFields";
 import { findCredentialError } from "../../components/account/accountMessages";
 import { AuthPage } from "../../components/account/AuthPage";
+import { PrivacyButton } from "../../components/account/PrivacyButton";
 import { SubmitButton } from "../../components/account/SubmitButton";
 import { useAccountForm } from "../../components/account/useAccountForm";
 import { FormCard } from "../../components/ui/FormCard";
-import { TextButton } from "../../components/ui/TextButton";
-import { colors } from "../../constants/tokens";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useServices } from "../../hooks/useServices";
 import { signUpWithEmail } from "../../services/account/signUp";
@@ -45,11 +44,7 @@ export function SignUpScreen({ navigation }) {
 				<EmailField form={form} nextName="password" />
 				<PasswordField form={form} isNew />
 			</FormCard>
-			<TextButton
-				label="What Levee keeps about you"
-				color={colors.onDark}
-				onPress={() => navigation.navigate("Privacy")}
-			/>
+			<PrivacyButton />
 		</AuthPage>
 	);
 }
