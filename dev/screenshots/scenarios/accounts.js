@@ -8,7 +8,17 @@ const inbox = createInbox(DEV_SUITE);
 const PROFILE_HEIGHT = 1250;
 
 export const scenarios = {
-	async signIn({ open, press, fill, waitForText, capture, failRequests, stallRequests, page }) {
+	async signIn({
+		open,
+		press,
+		fill,
+		waitForText,
+		capture,
+		failRequests,
+		stallRequests,
+		setOnline,
+		page,
+	}) {
 		const { email, password } = getSeedLogin("grower");
 		await open();
 		await waitForText("Create an account");
@@ -41,6 +51,10 @@ export const scenarios = {
 		await open({ email, password });
 		await waitForText("Could not open your account");
 		await capture("setup-failed");
+		await setOnline(false);
+		await waitForText("Offline");
+		await capture("setup-offline");
+		await setOnline(true);
 		await stallRequests(/batchGet/);
 		await open();
 		await waitForText("Opening your account…");
@@ -130,20 +144,29 @@ export const scenarios = {
 		await capture("add-email");
 	},
 
-	async profile({ open, openDrawerItem, press, waitForText, capture }) {
+	async profile({ open, openDrawerItem, press, fill, waitForText, capture, failRequests }) {
 		await open(getSeedLogin("grower"));
 		await openDrawerItem("Profile");
 		await waitForText("Verified phone");
 		await capture("profile");
 		await press("Edit contact details");
 		await capture("contact-details");
+		await fill("Phone number", "555-0142");
+		await press("Save");
+		await waitForText(/^Enter a 10-digit/);
+		await capture("contact-details-invalid");
 		await press("Close");
+		await capture("contact-details-discard");
+		await press("Discard");
 		await press("Verified e-mail");
 		await capture("change-email");
 		await press("Close");
 		await press("Verified phone");
 		await capture("change-phone");
+		await failRequests(/accounts:lookup/);
 		await press("Back");
+		await waitForText("Could not refresh");
+		await capture("profile-failed");
 		await press("What Levee keeps");
 		await capture("privacy");
 		await press("Back");
