@@ -12,7 +12,7 @@ const EMPTY_RESULT = { query: null, records: [], nextCursor: null, errorCode: nu
 /**
  * Reads a staff list from the server a page at a time, and stores nothing. `query` is
  * `{ collectionName, filters, order, pageSize }`, memoized by the caller. The result is a `source` for
- * ListPage, plus `records` and `loadMore`.
+ * ListPage, plus `records`, `loadMore` for a button, and `onEndReached` for a list.
  */
 export function usePagedQuery(query) {
 	const { database } = useServices();
@@ -55,9 +55,8 @@ export function usePagedQuery(query) {
 	const { isRefreshing, refresh } = useRefresh(() => loadPage(null));
 
 	async function loadMore() {
-		// The list asks again whenever its footer changes, which after a failure would never end. A
-		// further page must not overtake a reload either.
-		if (!nextCursor || !isOnline || errorCode || pendingCountRef.current > 0) return;
+		// A further page must not overtake a reload.
+		if (!nextCursor || pendingCountRef.current > 0) return;
 		setIsLoadingMore(true);
 		await loadPage(nextCursor);
 		setIsLoadingMore(false);
@@ -74,5 +73,7 @@ export function usePagedQuery(query) {
 		hasMore: nextCursor !== null,
 		isLoadingMore,
 		loadMore,
+		// A list reports its end again whenever its footer changes, which after a failure never stops.
+		onEndReached: isOnline && !errorCode ? loadMore : undefined,
 	};
 }

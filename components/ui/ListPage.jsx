@@ -37,7 +37,7 @@ export function ListPage({
 			initialNumToRender={8}
 			windowSize={7}
 			keyboardDismissMode="on-drag"
-			onEndReached={source.loadMore}
+			onEndReached={source.onEndReached}
 			ListHeaderComponent={source.hasCopy && (hasBanner || header) ? headerContent : null}
 			ListFooterComponent={source.hasCopy ? footerContent : null}
 			ListEmptyComponent={
