@@ -5,6 +5,7 @@ import { getSky } from "./skies";
 import { SkyIcon } from "./SkyIcon";
 import {
 	formatCompassPoint,
+	formatHighAndLow,
 	formatTemperature,
 	formatWind,
 	preventLineBreaks,
@@ -27,7 +28,6 @@ export function getCurrentConditions({ hourly, daily }) {
 
 export function CurrentConditions({ forecast, units }) {
 	const { temperatureF, weatherCode, isDaylight } = getCurrentConditions(forecast);
-	const [day] = forecast.daily;
 	return (
 		<View accessible style={styles.row}>
 			{temperatureF === null ? null : (
@@ -45,8 +45,7 @@ export function CurrentConditions({ forecast, units }) {
 					{getSky(weatherCode).label}
 				</AppText>
 				<AppText variant="secondary" color={colors.onDarkSecondary}>
-					High {formatTemperature(day.maxTemperatureF, units)} · Low{" "}
-					{formatTemperature(day.minTemperatureF, units)}
+					{formatHighAndLow(forecast.daily[0], units)}
 				</AppText>
 				<AppText variant="secondary" color={colors.onDarkSecondary}>
 					{preventLineBreaks(describeCurrentWind(forecast.hourly[0], units))}

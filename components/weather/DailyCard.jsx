@@ -16,24 +16,31 @@ import {
 	formatDayName,
 	formatPercent,
 	formatRain,
-	formatTemperature,
+	formatTemperatureRange,
 	formatWind,
 } from "./weatherFormat";
 
+/** Returns those of "80%" and `0.90″` that are known. An amount of zero is left out. */
+function listRainTexts({ rainChancePercent, rainIn }, units) {
+	return [
+		rainChancePercent !== null && formatPercent(rainChancePercent),
+		rainIn > 0 && formatRain(rainIn, units),
+	].filter(Boolean);
+}
+
 function DayRow({ day, forecast: { today, timeZone }, scale, units, onPress }) {
 	const name = formatDayName(day.date, today, "EEE d");
-	const hasRain = day.rainIn > 0;
-	const rainChance = formatPercent(day.rainChancePercent);
-	const rainTexts = hasRain ? [rainChance, formatRain(day.rainIn, units)] : [rainChance];
-	const wind = formatWind(day.maxWindMph, units);
+	const rainTexts = listRainTexts(day, units);
+	const rainColor = day.rainIn > 0 ? colors.rain : colors.textSecondary;
+	const wind = day.maxWindMph === null ? null : formatWind(day.maxWindMph, units);
 	const windowText = describeSprayWindows(day, timeZone);
 	const windowColor = windowText && tones[day.sprayWindows[0].rating].text;
 	const summary = [
 		name,
 		getSky(day.weatherCode).label,
-		`${formatTemperature(day.minTemperatureF, units)} to ${formatTemperature(day.maxTemperatureF, units)}`,
-		`rain ${rainTexts.join(" ")}`,
-		`wind ${wind}`,
+		formatTemperatureRange(day, units),
+		rainTexts.length > 0 && `rain ${rainTexts.join(" ")}`,
+		wind && `wind ${wind}`,
 		describeBadges(day.badges),
 		windowText,
 	];
@@ -47,16 +54,12 @@ function DayRow({ day, forecast: { today, timeZone }, scale, units, onPress }) {
 				<SkyIcon weatherCode={day.weatherCode} size={28} />
 				<View style={styles.measures}>
 					{rainTexts.map((text) => (
-						<AppText
-							key={text}
-							variant="label"
-							color={hasRain ? colors.rain : colors.textSecondary}
-						>
+						<AppText key={text} variant="label" color={rainColor}>
 							{text}
 						</AppText>
 					))}
 					<AppText variant="label" color={colors.textSecondary}>
-						{wind}
+						{wind ?? "Data incomplete"}
 					</AppText>
 				</View>
 				<TemperatureRange day={day} scale={scale} units={units} />

@@ -19,17 +19,16 @@ import {
 	formatCompassPoint,
 	formatHourRange,
 	formatPercent,
-	formatTemperature,
+	formatTemperatureRange,
+	preventLineBreaks,
 } from "./weatherFormat";
 import { WindChart } from "./WindChart";
 
 function summarizeDay(day, units) {
-	const { minTemperatureF, maxTemperatureF, rainChancePercent } = day;
+	const { rainChancePercent } = day;
 	const parts = [
 		getSky(day.weatherCode).label,
-		minTemperatureF === null
-			? null
-			: `${formatTemperature(minTemperatureF, units)} to ${formatTemperature(maxTemperatureF, units)}`,
+		formatTemperatureRange(day, units),
 		rainChancePercent === null ? null : `${formatPercent(rainChancePercent)} rain`,
 	];
 	return parts.filter(Boolean).join(" · ");
@@ -50,7 +49,7 @@ export function DayDetailSheet({ day, forecast, units, onClose }) {
 		<Sheet
 			leading={<SkyIcon weatherCode={day.weatherCode} size={44} />}
 			title={formatCalendarDate(day.date, "EEEE, MMMM\u00A0d")}
-			subtitle={summarizeDay(day, units)}
+			subtitle={preventLineBreaks(summarizeDay(day, units))}
 			onClose={onClose}
 		>
 			{forecast.isStale ? (
@@ -69,7 +68,7 @@ export function DayDetailSheet({ day, forecast, units, onClose }) {
 						testID={`activity-${key}`}
 						leading={<IconTile icon={icon} size={40} />}
 						title={label}
-						subtitle={describeBadgeReason(key, day, { units, timeZone })}
+						subtitle={preventLineBreaks(describeBadgeReason(key, day, { units, timeZone }))}
 						trailing={<RatingBadge rating={day.badges[key].rating} />}
 					/>
 				))}

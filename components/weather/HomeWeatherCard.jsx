@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { colors, radii, shadows, spacing } from "../../constants/tokens";
+import { colors, spacing } from "../../constants/tokens";
 import { selectUnits } from "../../store/account/accountSelectors";
 import { openTab } from "../../utils/navigation";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
-import { GradientFill } from "../ui/GradientFill";
+import { GradientCard } from "../ui/GradientCard";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 import { Attribution } from "./Attribution";
@@ -19,7 +19,7 @@ import { SkyIcon } from "./SkyIcon";
 import { SourceLine } from "./SourceLine";
 import { describeSprayOutlook } from "./sprayWindowText";
 import { useSelectedWeather } from "./useSelectedWeather";
-import { formatAge, formatTemperature } from "./weatherFormat";
+import { formatAge, formatHighAndLow, formatTemperature, preventLineBreaks } from "./weatherFormat";
 import { ConditionsSkeleton } from "./WeatherSkeleton";
 
 const NO_FIELDS_NOTICE = {
@@ -70,8 +70,13 @@ function TodaySummary({ field, forecast, problem, onPress }) {
 						<AppText variant="heading" color={colors.onDark}>
 							{getSky(weatherCode).label}
 						</AppText>
+						{temperatureF === null ? (
+							<AppText variant="secondary" color={colors.onDarkSecondary}>
+								{formatHighAndLow(forecast.daily[0], units)}
+							</AppText>
+						) : null}
 						<AppText variant="secondary" color={colors.onDarkSecondary}>
-							{describeSprayOutlook(forecast).shortTitle}
+							{preventLineBreaks(describeSprayOutlook(forecast).shortTitle)}
 						</AppText>
 					</View>
 					<SkyIcon weatherCode={weatherCode} isDaylight={isDaylight} size={48} isOnDark />
@@ -132,22 +137,15 @@ function CardContent({ weather: { field, fieldSource, forecast, problem, refresh
 export function HomeWeatherCard() {
 	const weather = useSelectedWeather({ shouldPrompt: false });
 	return (
-		<View style={styles.card}>
-			<GradientFill name={getSkyGradient(weather.forecast)} />
+		<GradientCard gradient={getSkyGradient(weather.forecast)} style={styles.card}>
 			<CardContent weather={weather} />
-		</View>
+		</GradientCard>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: {
-		gap: 10,
-		padding: spacing.lg,
-		borderRadius: radii.card,
-		overflow: "hidden",
-		boxShadow: shadows.card,
-	},
-	summary: { gap: 2 },
+	card: { gap: 10 },
+	summary: { gap: spacing.xs },
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 	conditions: { marginBottom: spacing.sm },
 	temperature: { fontSize: 44, letterSpacing: -1.5 },

@@ -47,7 +47,7 @@ function ActivityBadge({ label, rating }) {
 	);
 }
 
-/** The four `badges` of a day: one row, or two where large text does not fit one. */
+/** The four `badges` of a day: one row, or two where a small phone or large text does not fit one. */
 export function ActivityBadges({ badges }) {
 	return (
 		<View style={styles.activities}>
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
 	activity: { flexGrow: 1, alignItems: "center", paddingVertical: 6, borderRadius: radii.badge },
 	text: { letterSpacing: -0.45 },
 	rating: { flexDirection: "row", alignItems: "center", gap: 2, marginTop: 1 },
-	sizer: { height: 0, paddingHorizontal: 2.5, overflow: "hidden" },
+	sizer: { height: 0, paddingHorizontal: 5, overflow: "hidden" },
 });

@@ -5,7 +5,13 @@ import { colors, spacing, tones } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { RatingIcon } from "./RatingMarks";
-import { formatGust, formatHour, formatWind, formatWindValue } from "./weatherFormat";
+import {
+	formatGust,
+	formatHour,
+	formatWind,
+	formatWindValue,
+	preventLineBreaks,
+} from "./weatherFormat";
 
 const PLOT_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 4;
@@ -21,7 +27,7 @@ function findPeakHour(hours, key) {
 		.reduce((peak, hour) => (!peak || hour[key] > peak[key] ? hour : peak), null);
 }
 
-/** Returns "Wind peaks at 12 mph at 1 pm; gusts reach 17 mph." */
+/** Returns "Daylight wind peaks at 12 mph around 1 pm; gusts reach 17 mph." */
 function describePeaks(hours, timeZone, units) {
 	const windiestHour = findPeakHour(hours, "windMph");
 	if (!windiestHour) return "No wind data for this day.";
@@ -104,7 +110,7 @@ export function WindChart({ hours, timeZone, nowMs, units }) {
 					) : null,
 				)}
 			</View>
-			<AppText variant="secondary">{summary}</AppText>
+			<AppText variant="secondary">{preventLineBreaks(summary)}</AppText>
 		</View>
 	);
 }

@@ -6,7 +6,7 @@ export const OFFLINE_PROBLEM = {
 	tone: "offline",
 	icon: "cloud-off-outline",
 	title: "No forecast saved yet",
-	message: "You are offline. It will load when you have signal.",
+	message: "It will load when you have signal.",
 	remedy: null,
 };
 

@@ -1,8 +1,14 @@
 import { getCalendarDate, isForecastStale, trimForecast } from "@levee/domain";
 import { useEffect, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
+import { useNow } from "../../hooks/useNow";
 import { loadForecast } from "../../store/weather/forecastStorage";
-import { selectForecast } from "../../store/weather/weatherSelectors";
+import { selectClockSkewMs, selectForecast } from "../../store/weather/weatherSelectors";
+
+/** Like useNow, but by the server's clock: a wrong phone clock must not shift "Now" or the age. */
+export function useForecastNow() {
+	return useNow() + useSelector(selectClockSkewMs);
+}
 
 /**
  * Returns the stored forecast of `field` without what has passed by `nowMs`, or null. It adds

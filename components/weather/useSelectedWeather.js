@@ -3,7 +3,6 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { useCollections } from "../../hooks/useCollections";
-import { useNow } from "../../hooks/useNow";
 import { useRefresh } from "../../hooks/useRefresh";
 import { useResumeEffect } from "../../hooks/useResumeEffect";
 import { selectIsOnline } from "../../store/sync/syncSlice";
@@ -15,7 +14,7 @@ import {
 } from "../../store/weather/weatherSelectors";
 import { refreshForecast } from "../../store/weather/weatherThunks";
 import { createExpiredProblem, findForecastProblem } from "./forecastProblems";
-import { useCurrentForecast } from "./useCurrentForecast";
+import { useCurrentForecast, useForecastNow } from "./useCurrentForecast";
 
 export const FIELD_COLLECTIONS = ["farms", "fields"];
 
@@ -53,7 +52,7 @@ export function useSelectedWeather({ shouldPrompt }) {
 	const dispatch = useDispatch();
 	const fieldSource = useCollections(FIELD_COLLECTIONS);
 	const field = useSelector(selectSelectedField);
-	const storedForecast = useCurrentForecast(field, useNow());
+	const storedForecast = useCurrentForecast(field, useForecastNow());
 	const isLoaded = useSelector((state) => selectIsEntryLoaded(state, field?.id));
 	const isPending = useSelector((state) => selectIsRequestPending(state, field?.id));
 	const error = useSelector((state) => selectForecastError(state, field?.id));

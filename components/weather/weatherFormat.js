@@ -69,6 +69,20 @@ export function formatTemperature(temperatureF, units) {
 	return `${formatMeasureValue(temperatureF, "temperature", units)}°`;
 }
 
+/** Returns "High 90° · Low 70°", which can wrap only between the two. */
+export function formatHighAndLow({ maxTemperatureF, minTemperatureF }, units) {
+	const [high, low] = [maxTemperatureF, minTemperatureF].map((value) =>
+		formatTemperature(value, units),
+	);
+	return `High\u00A0${high}\u00A0· Low\u00A0${low}`;
+}
+
+/** Returns "70° to 90°", or null when a temperature of `day` is missing. */
+export function formatTemperatureRange({ minTemperatureF, maxTemperatureF }, units) {
+	if (minTemperatureF === null) return null;
+	return `${formatTemperature(minTemperatureF, units)} to ${formatTemperature(maxTemperatureF, units)}`;
+}
+
 /** Delta T is a difference, so its conversion has no offset. */
 export function formatDeltaT(deltaTC, units) {
 	const value = units === "metric" ? deltaTC : deltaTC * 1.8;
@@ -81,7 +95,7 @@ export function formatPercent(percent) {
 
 /** Keeps a number on one line with its unit, and with the other end of its range. */
 export function preventLineBreaks(text) {
-	return text.replace(/(\d) /g, "$1\u00A0").replaceAll("–", "–\u2060");
+	return text.replace(/([\d%]) /g, "$1\u00A0").replaceAll("–", "–\u2060");
 }
 
 export function formatCompassPoint(degrees) {

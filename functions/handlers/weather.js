@@ -36,7 +36,8 @@ export function createWeatherFunctions(context) {
 			}
 			const { fetchedAt, ...content } = forecast;
 			const body = shouldPack ? { packedForecast: packJson(content) } : content;
-			return { fieldId, location, failureReason, fetchedAt, ...body };
+			const servedAt = context.getNowMs();
+			return { fieldId, location, failureReason, fetchedAt, servedAt, ...body };
 		},
 	);
 
@@ -44,7 +45,8 @@ export function createWeatherFunctions(context) {
 		{ ...settings, schema: weatherForFieldsRequestSchema },
 		async ({ input: { fieldIds, isForced }, uid }) => {
 			const request = { uid, fieldIds: [...new Set(fieldIds)], isForced };
-			return packResults(await resolveForecasts(context, request));
+			const results = await resolveForecasts(context, request);
+			return { ...packResults(results), servedAt: context.getNowMs() };
 		},
 	);
 

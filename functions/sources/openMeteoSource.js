@@ -87,10 +87,13 @@ function convertHours(hourly) {
 		return value >= min && value <= max ? value : null;
 	}
 
-	return hourly.time.map((time, index) => {
+	// The first row holds the rain of the hour before it. In the days after the fall clock change,
+	// that hour is the first one of the recent rain.
+	const times = [hourly.time[0] - SECONDS_PER_HOUR, ...hourly.time];
+	return times.map((time, nextIndex) => {
+		// Rain, gusts and the weather code describe the hour before their row, so they read nextIndex.
+		const index = nextIndex - 1;
 		const daylightFlag = readValue("is_day", index);
-		// Rain, gusts and the weather code describe the hour before their timestamp.
-		const nextIndex = index + 1;
 		return {
 			startsAt: time * SECOND_MS,
 			temperatureF: readValue("temperature_2m", index),

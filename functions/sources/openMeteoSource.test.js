@@ -59,8 +59,9 @@ test("takes rain, gusts and the weather code of an hour from the next row", asyn
 		weather_code: getRowIndex,
 	});
 
-	expect(forecast.hours[14]).toEqual({
-		startsAt: Date.parse("2027-06-05T14:00:00-05:00"),
+	const startsAt = Date.parse("2027-06-05T14:00:00-05:00");
+	expect(forecast.hours.find((hour) => hour.startsAt === startsAt)).toEqual({
+		startsAt,
 		temperatureF: 14,
 		windMph: 14,
 		windDirectionDeg: 180,
@@ -83,6 +84,16 @@ test.each([
 
 	const { daily } = buildForecast(forecast, Date.parse(now));
 	expect(daily.slice(0, 3).map((day) => day.rainIn)).toEqual(expected);
+});
+
+test("sums the recent rain on the day after the fall clock change", async () => {
+	// The response starts at midnight by today's offset, which was 1 am on that day.
+	const firstRowMs = Date.parse("2027-11-05T00:00:00-06:00");
+	const body = buildOpenMeteoBody(firstRowMs, { precipitation: () => 0.001 });
+
+	const { forecast } = await requestForecast(respondWithJson(body));
+
+	expect(buildForecast(forecast, Date.parse("2027-11-08T06:00:00-06:00")).recentRainIn).toBe(0.073);
 });
 
 test.each([

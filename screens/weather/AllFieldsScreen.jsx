@@ -12,12 +12,12 @@ import { CELL_LAYOUT, FieldOutlookRow } from "../../components/weather/FieldOutl
 import { ForecastBanner } from "../../components/weather/ForecastBanner";
 import { findForecastProblem } from "../../components/weather/forecastProblems";
 import { ACTIVITIES } from "../../components/weather/ratings";
+import { useForecastNow } from "../../components/weather/useCurrentForecast";
 import { FIELD_COLLECTIONS } from "../../components/weather/useSelectedWeather";
 import { formatDayName, formatUpdated } from "../../components/weather/weatherFormat";
 import { NoFieldsState } from "../../components/weather/WeatherPlaceholders";
 import { spacing } from "../../constants/tokens";
 import { useCollections } from "../../hooks/useCollections";
-import { useNow } from "../../hooks/useNow";
 import { useRefresh } from "../../hooks/useRefresh";
 import { useResumeEffect } from "../../hooks/useResumeEffect";
 import {
@@ -51,7 +51,7 @@ function DayNames({ dates }) {
 export function AllFieldsScreen({ navigation }) {
 	const dispatch = useDispatch();
 	const fieldSource = useCollections(FIELD_COLLECTIONS);
-	const nowMs = useNow();
+	const nowMs = useForecastNow();
 	const rows = useSelector(selectFieldRows);
 	const forecast = useSelector(selectAnyForecast);
 	const fetchedAt = useSelector(selectOldestFetchedAt);
@@ -127,9 +127,9 @@ export function AllFieldsScreen({ navigation }) {
 const styles = StyleSheet.create({
 	controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 	dayNames: { flexDirection: "row", gap: CELL_LAYOUT.gap, paddingHorizontal: CELL_LAYOUT.inset },
-	dayCell: { flex: 1 },
-	// "Today" is wider than a cell on a small phone.
-	dayName: { marginHorizontal: -spacing.sm, letterSpacing: -0.6, fontWeight: "700" },
+	dayCell: { flex: 1, alignItems: "flex-end" },
+	// Where "Today" is wider than its cell, it extends into the inset on its left.
+	dayName: { minWidth: "100%", marginLeft: -CELL_LAYOUT.inset, fontWeight: "700" },
 	list: { gap: 0 },
 	footer: { alignItems: "center" },
 });

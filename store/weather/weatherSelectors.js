@@ -30,6 +30,11 @@ export const selectSelectedField = createSelector(
 		fields.find(({ id }) => id === fieldId) ?? fields.find(hasLocation) ?? fields[0] ?? null,
 );
 
+/** Returns what to add to the phone's time to compare it with the instants of a forecast. */
+export function selectClockSkewMs(state) {
+	return state.weather.clockSkewMs;
+}
+
 export function selectIsEntryLoaded(state, fieldId) {
 	return state.weather.entries[fieldId] !== undefined;
 }

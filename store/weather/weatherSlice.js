@@ -15,8 +15,11 @@ export const weatherSlice = createSlice({
 	name: "weather",
 	initialState: {
 		selectedFieldId: null,
-		// `{ location, fetchedAt, receivedAt }` of each stored entry by field id, so that finding the
-		// fields that are due reads no forecast from storage.
+		// The server's time minus the phone's, as of the latest response.
+		clockSkewMs: 0,
+		// `{ location, fetchedAt, refreshedAt }` of each stored entry by field id, so that finding the
+		// fields that are due reads no forecast from storage. `refreshedAt` is by the phone's clock, and
+		// is null when the server answered with its old copy.
 		entryIndex: {},
 		// By field id: an entry, null when storage has none, or undefined until storage is read.
 		entries: {},
@@ -32,6 +35,9 @@ export const weatherSlice = createSlice({
 		fieldSelected(state, { payload: fieldId }) {
 			state.selectedFieldId = fieldId;
 		},
+		clockSkewMeasured(state, { payload: clockSkewMs }) {
+			state.clockSkewMs = clockSkewMs;
+		},
 		entryLoaded(state, { payload: { fieldId, entry } }) {
 			// A response can arrive while storage is being read.
 			state.entries[fieldId] ??= entry;
@@ -42,8 +48,9 @@ export const weatherSlice = createSlice({
 				state.errors[fieldId] = failureReason ? { reason: failureReason } : null;
 				if (!entry.packedForecast || isOlderEntry(entry, state.entries[fieldId])) continue;
 				const { location, fetchedAt } = entry;
+				const refreshedAt = failureReason ? null : receivedAt;
 				state.entries[fieldId] = entry;
-				state.entryIndex[fieldId] = { location, fetchedAt, receivedAt };
+				state.entryIndex[fieldId] = { location, fetchedAt, refreshedAt };
 			}
 		},
 		entriesDiscarded(state, { payload: fieldIds }) {
@@ -73,6 +80,7 @@ export const weatherSlice = createSlice({
 
 export const {
 	fieldSelected,
+	clockSkewMeasured,
 	entryLoaded,
 	resultsReceived,
 	entriesDiscarded,
@@ -84,4 +92,4 @@ export const {
 } = weatherSlice.actions;
 
 /** The keys that redux-persist stores. Entries have one storage key each. */
-export const PERSISTED_WEATHER_KEYS = ["selectedFieldId", "entryIndex"];
+export const PERSISTED_WEATHER_KEYS = ["selectedFieldId", "clockSkewMs", "entryIndex"];

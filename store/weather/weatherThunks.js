@@ -1,25 +1,14 @@
-import {
-	FORECAST_REUSE_MS,
-	getWeatherCellKey,
-	HOUR_MS,
-	isSameWeatherPoint,
-	MINUTE_MS,
-	roundToWeatherCell,
-} from "@levee/domain";
+import { FORECAST_REUSE_MS, HOUR_MS, isSameWeatherPoint, roundToWeatherCell } from "@levee/domain";
 import { selectActiveFields } from "../farms/farmSelectors";
 import { selectRecord } from "../records/recordsSelectors";
-import { pullCollection } from "../sync/pull";
 import { pushEdits } from "../sync/push";
 import { selectIsOnline } from "../sync/syncSlice";
-import {
-	discardObsoleteForecasts,
-	isForOtherLocation,
-	loadForecast,
-	storeResults,
-} from "./forecastStorage";
+import { discardObsoleteForecasts, loadForecast } from "./forecastStorage";
+import { requestBatch, requestFieldForecast, splitIntoBatches } from "./weatherRequests";
 import {
 	findIndexRecord,
 	hasLocation,
+	selectClockSkewMs,
 	selectForecast,
 	selectForecastError,
 	selectSelectedField,
@@ -33,9 +22,6 @@ import {
 } from "./weatherSlice";
 
 const REFRESH_ALL_INTERVAL_MS = HOUR_MS;
-// Half of the server's limit, so that a response of 250 kB at most can cross a weak signal in time.
-const BATCH_FIELD_COUNT = 25;
-const BATCH_TIMEOUT_MS = MINUTE_MS;
 
 function serializeError({ code = "unknown", reason = null }) {
 	return { code, reason };
@@ -61,26 +47,23 @@ export function loadSelectedForecast() {
 	};
 }
 
-function requestForecast(field, { isForced, shouldPrompt }) {
-	return async (dispatch, getState, { callFunction, getNowMs, location }) => {
+function requestForecastIfDue(field, { isForced, shouldPrompt }) {
+	return async (dispatch, getState, { getNowMs, location }) => {
 		const position = hasLocation(field)
 			? null
 			: roundToWeatherCell(await location.getPosition({ shouldPrompt }));
 
 		const forecast = selectForecast(getState(), field);
+		const nowMs = getNowMs() + selectClockSkewMs(getState());
 		const isReusable =
 			forecast &&
 			!selectForecastError(getState(), field.id) &&
 			isSameWeatherPoint(forecast.location, position ?? field) &&
-			isWithinDuration(FORECAST_REUSE_MS, forecast.fetchedAt, getNowMs());
+			isWithinDuration(FORECAST_REUSE_MS, forecast.fetchedAt, nowMs);
 		if (isReusable && !isForced) return;
 
 		await dispatch(pushPendingFields([field]));
-		const input = { fieldId: field.id, position, isForced, shouldPack: true };
-		const result = await callFunction("getFieldWeather", input);
-		// Another phone may have moved the field.
-		if (isForOtherLocation(getState(), result)) await dispatch(pullCollection("fields"));
-		await dispatch(storeResults([result]));
+		await dispatch(requestFieldForecast(field.id, { position, isForced }));
 	};
 }
 
@@ -103,7 +86,7 @@ export function refreshForecast(fieldId, { isForced = false, shouldPrompt = fals
 		dispatch(requestStarted({ fieldId, requestKey }));
 		try {
 			await tasks.runExclusive(requestKey, () =>
-				dispatch(requestForecast(field, { isForced, shouldPrompt })),
+				dispatch(requestForecastIfDue(field, { isForced, shouldPrompt })),
 			);
 		} catch (error) {
 			dispatch(requestFailed({ fieldId, error: serializeError(error) }));
@@ -114,41 +97,12 @@ export function refreshForecast(fieldId, { isForced = false, shouldPrompt = fals
 
 function findDueFields(state, { isForced, nowMs }) {
 	const isDue = (field) => {
-		const record = findIndexRecord(state.weather.entryIndex, field);
-		return !record || !isWithinDuration(REFRESH_ALL_INTERVAL_MS, record.receivedAt, nowMs);
+		const refreshedAt = findIndexRecord(state.weather.entryIndex, field)?.refreshedAt;
+		return !refreshedAt || !isWithinDuration(REFRESH_ALL_INTERVAL_MS, refreshedAt, nowMs);
 	};
 	return selectActiveFields(state).filter(
 		(field) => hasLocation(field) && (isForced || isDue(field)),
 	);
-}
-
-/** Keeps the fields of one cell together, since they share an upstream request only in one call. */
-function splitIntoBatches(fields) {
-	const fieldIds = fields
-		.map((field) => ({ id: field.id, cellKey: getWeatherCellKey(field) }))
-		.sort((first, second) => first.cellKey.localeCompare(second.cellKey))
-		.map(({ id }) => id);
-	return Array.from({ length: Math.ceil(fieldIds.length / BATCH_FIELD_COUNT) }, (unused, index) =>
-		fieldIds.slice(index * BATCH_FIELD_COUNT, (index + 1) * BATCH_FIELD_COUNT),
-	);
-}
-
-function requestBatch(fieldIds, isForced) {
-	return async (dispatch, getState, { callFunction }) => {
-		const { results, packedForecasts } = await callFunction(
-			"getWeatherForFields",
-			{ fieldIds, isForced },
-			{ timeoutMs: BATCH_TIMEOUT_MS },
-		);
-		await dispatch(
-			storeResults(
-				results.map(({ forecastIndex, ...result }) => ({
-					...result,
-					packedForecast: packedForecasts[forecastIndex] ?? null,
-				})),
-			),
-		);
-	};
 }
 
 function requestDueForecasts(dueFields, isForced) {
@@ -168,7 +122,7 @@ function requestDueForecasts(dueFields, isForced) {
 
 /**
  * Refreshes each active field that has a location, the selected one first, and each at most hourly
- * unless `isForced`. It never rejects: a failure is recorded in the store.
+ * unless `isForced` or its refresh failed. It never rejects: a failure is recorded in the store.
  */
 export function refreshAllForecasts({ isForced = false } = {}) {
 	return (dispatch, getState, { getNowMs, tasks }) =>

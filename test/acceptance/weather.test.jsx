@@ -35,7 +35,7 @@ test("check 5: a field with a location shows hours, days and the updated time", 
 
 	expect(await screen.findByRole("button", { name: /^Now, .*°, rain \d+%, wind/ })).toBeVisible();
 	expect(screen.getAllByRole("button", { name: DAY_ROW })).toHaveLength(7);
-	expect(screen.getByText(/updated \d+:\d\d [ap]m/)).toBeOnTheScreen();
+	expect(screen.getByText(/updated (\w+ )?\d+:\d\d [ap]m/)).toBeOnTheScreen();
 });
 
 test("check 6: wind of 12 mph on day 2 makes its Spray badge poor", async () => {

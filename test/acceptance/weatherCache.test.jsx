@@ -1,13 +1,13 @@
-import { MINUTE_MS } from "@levee/domain";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@levee/domain";
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { buildFieldWeather } from "../../dev/fixtures/weatherFixtures.js";
+import { buildBatchWeather, buildFieldWeather } from "../../dev/fixtures/weatherFixtures.js";
 import { saveRecords } from "../../store/records/recordEdits";
 import { createAccountStore } from "../../store/createAccountStore";
 import { selectActiveFields } from "../../store/farms/farmSelectors";
 import { selectForecast } from "../../store/weather/weatherSelectors";
 import { refreshForecast } from "../../store/weather/weatherThunks";
 import { admin } from "../support/admin";
-import { launchSignedIn } from "../support/testPhone";
+import { createTestPhone, launchSignedIn } from "../support/testPhone";
 import { openTab, pullToRefresh } from "../support/userActions";
 import {
 	chooseField,
@@ -61,6 +61,43 @@ test("all fields are refreshed at most hourly", async () => {
 	}
 
 	await waitFor(() => expect(countRequests(phone, "getWeatherForFields")).toBe(2));
+});
+
+test("a field that got the server's old copy is refreshed on the next foreground", async () => {
+	const { account, fields } = await createGrowerWithFields(TWO_FIELDS);
+	const oldCopy = await buildFieldWeather(fields[1], Date.now() - 9 * HOUR_MS);
+	const phone = createTestPhone();
+	interceptFunction(phone, "getWeatherForFields", () => {
+		const fieldResult = { ...oldCopy, failureReason: "sourceUnavailable", servedAt: Date.now() };
+		return Response.json({ result: buildBatchWeather([fieldResult]) });
+	});
+	await phone.launch(account);
+	await waitForStoredForecasts(phone, fields);
+	phone.interceptRequest = null;
+	const failedCount = countRequests(phone, "getWeatherForFields");
+
+	await phone.resume();
+
+	await waitFor(() => expect(countRequests(phone, "getWeatherForFields")).toBe(failedCount + 1));
+});
+
+describe("a wrong phone clock", () => {
+	test("that is 10 days ahead does not expire a new forecast", async () => {
+		await launchWeather({ phoneOptions: { settings: { clockOffsetMs: 10 * DAY_MS } } });
+
+		expect(await screen.findByText("7 days")).toBeOnTheScreen();
+	});
+
+	test("that is 6 hours behind does not hide the age, after a restart", async () => {
+		const settings = { clockOffsetMs: -6 * HOUR_MS };
+		const { phone } = await launchWeather({ phoneOptions: { settings } });
+		await phone.setOnline(false);
+
+		phone.settings.clockOffsetMs += 4.5 * HOUR_MS;
+		await phone.restart();
+
+		expect(await screen.findByText("Stale · 4 h old")).toBeOnTheScreen();
+	});
 });
 
 test("a late response for one field does not show under another", async () => {

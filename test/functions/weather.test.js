@@ -1,55 +1,19 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, unpackJson } from "@levee/domain";
+import { DAY_MS, MINUTE_MS, unpackJson } from "@levee/domain";
 import { Timestamp } from "firebase-admin/firestore";
-import { createFakeWeatherSource } from "../../dev/fakes/fakeWeatherSource.js";
-import { buildFarm, buildField } from "../../dev/fixtures/farmFixtures.js";
-import { createOpenMeteoSource } from "../../functions/sources/openMeteoSource.js";
-import {
-	buildOpenMeteoBody,
-	respondWithBrokenJson,
-	respondWithError,
-	respondWithJson,
-	respondWithStalledBody,
-	startOpenMeteoServer,
-} from "../support/openMeteoServer.js";
-import { createTestServer } from "../support/testServer";
+import { createWeatherGrower, NOW_MS } from "../support/weatherServer";
 
 jest.mock("firebase-functions/logger");
 
-const NOW_MS = Date.parse("2027-06-08T06:50:00-05:00");
-const FIRST_ROW_MS = Date.parse("2027-06-05T00:00:00-05:00");
 const NO_LOCATION = { lat: null, lon: null };
 
-function createSpiedSource() {
-	const source = createFakeWeatherSource({ getNowMs: () => NOW_MS });
-	return { ...source, forecast: jest.fn(source.forecast) };
-}
-
-async function createGrower({ fieldOverrides = [{}], source = createSpiedSource() } = {}) {
-	const server = createTestServer({ nowMs: NOW_MS, getWeatherSource: () => source });
-	const caller = await server.createCaller();
-	const farm = buildFarm(caller.uid);
-	const fields = fieldOverrides.map((overrides) => buildField(farm, overrides));
-	await server.writeRecords("fields", fields);
-	const fieldIds = fields.map(({ id }) => id);
-	return {
-		server,
-		caller,
-		source,
-		fields,
-		getWeather: (input) =>
-			server.call("getFieldWeather", caller, { fieldId: fieldIds[0], ...input }),
-		getAllWeather: (input) => server.call("getWeatherForFields", caller, { fieldIds, ...input }),
-	};
-}
-
-function useUpQuota({ server, caller }, usedCount) {
+function setUsedQuota({ server, caller }, usedCount) {
 	const expiresAt = Timestamp.fromMillis(NOW_MS + DAY_MS);
 	return server.db.doc(`rateLimits/weather-${caller.uid}`).set({ usedCount, expiresAt });
 }
 
 describe("getFieldWeather", () => {
 	test("returns 48 hours and 7 days", async () => {
-		const { getWeather } = await createGrower();
+		const { getWeather } = await createWeatherGrower();
 
 		const { fetchedAt, hourly, daily } = await getWeather();
 
@@ -57,7 +21,7 @@ describe("getFieldWeather", () => {
 	});
 
 	test("packs the same forecast on request", async () => {
-		const { getWeather } = await createGrower();
+		const { getWeather } = await createWeatherGrower();
 
 		const { packedForecast } = await getWeather({ shouldPack: true });
 
@@ -65,7 +29,7 @@ describe("getFieldWeather", () => {
 	});
 
 	test("uses the field's center, not the phone's position", async () => {
-		const { getWeather, source } = await createGrower();
+		const { getWeather, source } = await createWeatherGrower();
 
 		await getWeather({ position: { lat: 40, lon: -100 } });
 
@@ -73,7 +37,7 @@ describe("getFieldWeather", () => {
 	});
 
 	test("marks its documents with their owner and expiry", async () => {
-		const { getWeather, server, caller } = await createGrower();
+		const { getWeather, server, caller } = await createWeatherGrower();
 
 		await getWeather();
 
@@ -88,7 +52,7 @@ describe("getFieldWeather", () => {
 		[59_000, true, 1],
 		[MINUTE_MS, true, 2],
 	])("after %d ms with isForced=%s has made %d requests", async (ageMs, isForced, count) => {
-		const { getWeather, server, source } = await createGrower();
+		const { getWeather, server, source } = await createWeatherGrower();
 		await getWeather();
 
 		server.nowMs += ageMs;
@@ -98,7 +62,7 @@ describe("getFieldWeather", () => {
 	});
 
 	test("starts a reused forecast at the current hour", async () => {
-		const { getWeather, server } = await createGrower();
+		const { getWeather, server } = await createWeatherGrower();
 		await getWeather();
 
 		server.nowMs += 20 * MINUTE_MS;
@@ -109,7 +73,7 @@ describe("getFieldWeather", () => {
 	});
 
 	test("does not fall back to the forecast from before a move", async () => {
-		const { getWeather, server, source, fields } = await createGrower();
+		const { getWeather, server, source, fields } = await createWeatherGrower();
 		await getWeather();
 
 		await server.writeRecords("fields", [{ ...fields[0], lat: 35.2 }]);
@@ -119,7 +83,7 @@ describe("getFieldWeather", () => {
 	});
 
 	test("rounds the phone's position for a field without a location", async () => {
-		const { getWeather } = await createGrower({ fieldOverrides: [NO_LOCATION] });
+		const { getWeather } = await createWeatherGrower({ fieldOverrides: [NO_LOCATION] });
 
 		const { location } = await getWeather({ position: { lat: 34.500317, lon: -91.552634 } });
 
@@ -127,13 +91,13 @@ describe("getFieldWeather", () => {
 	});
 
 	test("refuses a field without a location or a position", async () => {
-		const { getWeather } = await createGrower({ fieldOverrides: [NO_LOCATION] });
+		const { getWeather } = await createWeatherGrower({ fieldOverrides: [NO_LOCATION] });
 
 		await expect(getWeather()).rejects.toMatchObject({ details: { reason: "noLocation" } });
 	});
 
 	test("caches nothing when the account's deletion starts during the request", async () => {
-		const { getWeather, server, source, caller } = await createGrower();
+		const { getWeather, server, source, caller } = await createWeatherGrower();
 		source.forecast.mockImplementationOnce(async (lat, lon) => {
 			await server.db.doc(`users/${caller.uid}`).update({ deletionStartedAt: NOW_MS });
 			return source.forecast(lat, lon);
@@ -145,13 +109,13 @@ describe("getFieldWeather", () => {
 	});
 
 	test("refuses a deleted field", async () => {
-		const { getWeather } = await createGrower({ fieldOverrides: [{ deletedAt: 5 }] });
+		const { getWeather } = await createWeatherGrower({ fieldOverrides: [{ deletedAt: 5 }] });
 
 		await expect(getWeather()).rejects.toMatchObject({ code: "not-found" });
 	});
 
 	test("refuses a position out of range", async () => {
-		const { getWeather } = await createGrower();
+		const { getWeather } = await createWeatherGrower();
 
 		await expect(getWeather({ position: { lat: 91, lon: 0 } })).rejects.toMatchObject({
 			code: "invalid-argument",
@@ -159,66 +123,19 @@ describe("getFieldWeather", () => {
 	});
 
 	test("refuses an account that has used its 5,000 requests", async () => {
-		const grower = await createGrower();
-		await useUpQuota(grower, 5000);
+		const grower = await createWeatherGrower();
+		await setUsedQuota(grower, 5000);
 
 		await expect(grower.getWeather()).rejects.toMatchObject({ code: "resource-exhausted" });
 	});
 
 	test("restores the quota after a day", async () => {
-		const grower = await createGrower();
-		await useUpQuota(grower, 5000);
+		const grower = await createWeatherGrower();
+		await setUsedQuota(grower, 5000);
 
 		grower.server.nowMs += DAY_MS;
 
 		expect((await grower.getWeather()).failureReason).toBeNull();
-	});
-});
-
-describe("getFieldWeather with Open-Meteo over HTTP", () => {
-	const respondWithGoodBody = respondWithJson(buildOpenMeteoBody(FIRST_ROW_MS));
-	const respondWithNulls = respondWithJson(
-		buildOpenMeteoBody(FIRST_ROW_MS, { wind_speed_10m: () => null }),
-	);
-
-	async function createHttpGrower(respond) {
-		const upstream = await startOpenMeteoServer(respond);
-		const source = createOpenMeteoSource({ baseUrl: upstream.baseUrl });
-		return { upstream, ...(await createGrower({ source })) };
-	}
-
-	test.each([
-		["status 400", respondWithError(400)],
-		["status 429", respondWithError(429)],
-		["status 503", respondWithError(503)],
-		["broken JSON", respondWithBrokenJson],
-		["a null wind column", respondWithNulls],
-		["a stalled body", respondWithStalledBody],
-	])("keeps the cached forecast after %s", async (name, respond) => {
-		const { getWeather, server, upstream } = await createHttpGrower(respondWithGoodBody);
-		await getWeather();
-
-		upstream.respond = respond;
-		server.nowMs += 2 * HOUR_MS;
-		const result = await getWeather();
-
-		expect(result).toMatchObject({ fetchedAt: NOW_MS, failureReason: "sourceUnavailable" });
-		expect(await server.getRecords("weatherCache")).toMatchObject([{ fetchedAt: NOW_MS }]);
-	});
-
-	test("refuses when the source fails and nothing is cached", async () => {
-		const { getWeather } = await createHttpGrower(respondWithError(503));
-
-		await expect(getWeather()).rejects.toMatchObject({
-			code: "unavailable",
-			details: { reason: "sourceUnavailable" },
-		});
-	});
-
-	test("returns an unknown badge for nulls when nothing is cached", async () => {
-		const { getWeather } = await createHttpGrower(respondWithNulls);
-
-		expect((await getWeather()).daily[0].badges.spray.rating).toBe("unknown");
 	});
 });
 
@@ -227,7 +144,7 @@ describe("getWeatherForFields", () => {
 	const listFailures = ({ results }) => results.map((result) => result.failureReason);
 
 	test("makes one upstream request for each cell", async () => {
-		const { getAllWeather, source } = await createGrower({ fieldOverrides: TWO_CELLS });
+		const { getAllWeather, source } = await createWeatherGrower({ fieldOverrides: TWO_CELLS });
 
 		await getAllWeather();
 
@@ -235,7 +152,7 @@ describe("getWeatherForFields", () => {
 	});
 
 	test("sends a shared forecast once", async () => {
-		const { getAllWeather } = await createGrower({ fieldOverrides: TWO_CELLS });
+		const { getAllWeather } = await createWeatherGrower({ fieldOverrides: TWO_CELLS });
 
 		const { results } = await getAllWeather();
 
@@ -243,7 +160,7 @@ describe("getWeatherForFields", () => {
 	});
 
 	test("fails only the fields whose cell failed", async () => {
-		const { getAllWeather, source } = await createGrower({
+		const { getAllWeather, source } = await createWeatherGrower({
 			fieldOverrides: [...TWO_CELLS, NO_LOCATION],
 		});
 		source.forecast.mockRejectedValueOnce(new Error("source is down"));
@@ -257,8 +174,8 @@ describe("getWeatherForFields", () => {
 	});
 
 	test("serves as many cells as the quota has left", async () => {
-		const grower = await createGrower({ fieldOverrides: TWO_CELLS });
-		await useUpQuota(grower, 4999);
+		const grower = await createWeatherGrower({ fieldOverrides: TWO_CELLS });
+		await setUsedQuota(grower, 4999);
 
 		expect(listFailures(await grower.getAllWeather())).toEqual([null, null, "quotaExceeded"]);
 	});
@@ -267,7 +184,7 @@ describe("getWeatherForFields", () => {
 		const fieldOverrides = Array.from({ length: 50 }, (unused, index) => ({
 			lat: 30 + index / 10,
 		}));
-		const { getAllWeather, source } = await createGrower({ fieldOverrides });
+		const { getAllWeather, source } = await createWeatherGrower({ fieldOverrides });
 		source.forecast.mockReturnValue(new Promise(() => {}));
 
 		const failures = listFailures(await getAllWeather());
@@ -277,7 +194,7 @@ describe("getWeatherForFields", () => {
 	});
 
 	test("refuses more than 50 fields", async () => {
-		const { getAllWeather } = await createGrower();
+		const { getAllWeather } = await createWeatherGrower();
 		const fieldIds = Array.from({ length: 51 }, (unused, index) => `field-${index}`);
 
 		await expect(getAllWeather({ fieldIds })).rejects.toMatchObject({ code: "invalid-argument" });
@@ -288,7 +205,7 @@ describe("access", () => {
 	test.each(["getFieldWeather", "getWeatherForFields"])(
 		"%s refuses a signed-out caller",
 		async (functionName) => {
-			const { server, fields } = await createGrower();
+			const { server, fields } = await createWeatherGrower();
 			const input = { fieldId: fields[0].id, fieldIds: [fields[0].id] };
 
 			await expect(server.call(functionName, null, input)).rejects.toMatchObject({
@@ -298,7 +215,7 @@ describe("access", () => {
 	);
 
 	test.each(["grower", "staff"])("getFieldWeather refuses another %s", async (role) => {
-		const { getWeather, server, fields } = await createGrower();
+		const { getWeather, server, fields } = await createWeatherGrower();
 		await getWeather();
 		const otherCaller = await server.createCaller({ role });
 
@@ -308,7 +225,7 @@ describe("access", () => {
 	});
 
 	test("getWeatherForFields tells another grower nothing about a field", async () => {
-		const { getWeather, server, fields } = await createGrower();
+		const { getWeather, server, fields } = await createWeatherGrower();
 		await getWeather();
 		const fieldId = fields[0].id;
 
@@ -327,6 +244,7 @@ describe("access", () => {
 				},
 			],
 			packedForecasts: [],
+			servedAt: NOW_MS,
 		});
 	});
 });

@@ -32,14 +32,12 @@ async function routeWeather(page, getBody) {
 function routeForecasts(
 	page,
 	fields,
-	{ fetchedAt = MORNING_MS - 8 * MINUTE_MS, getOverrides } = {},
+	{ nowMs = MORNING_MS, ageMs = 8 * MINUTE_MS, getOverrides } = {},
 ) {
-	const buildResult = (fieldId) =>
-		buildFieldWeather(
-			fields.find(({ id }) => id === fieldId),
-			fetchedAt,
-			getOverrides,
-		);
+	async function buildResult(fieldId) {
+		const field = fields.find(({ id }) => id === fieldId);
+		return { ...(await buildFieldWeather(field, nowMs - ageMs, getOverrides)), servedAt: nowMs };
+	}
 	return routeWeather(page, async ({ fieldId, fieldIds }) => ({
 		result: fieldId
 			? await buildResult(fieldId)
@@ -93,8 +91,7 @@ export const scenarios = {
 
 	async aging({ page, admin, open, openTab, press, waitForText, setOnline, capture }) {
 		const { account, fields } = await createGrower(admin);
-		const fetchedAt = MORNING_MS - 5.25 * HOUR_MS;
-		await routeForecasts(page, fields, { fetchedAt });
+		await routeForecasts(page, fields, { ageMs: 5.25 * HOUR_MS });
 		await open(account, getClockOptions(MORNING_MS));
 		await openTab("Weather");
 		await waitForText("The wind may have changed.");
@@ -115,6 +112,9 @@ export const scenarios = {
 		await resumeWith(page, getClockOptions(MORNING_MS + 3 * DAY_MS));
 		await waitForText("Offline · forecast is 3 days old");
 		await capture("hours-run-out");
+		await openTab("Home");
+		await capture("home-card-hours-run-out");
+		await openTab("Weather");
 		await resumeWith(page, getClockOptions(MORNING_MS + 8 * DAY_MS));
 		await waitForText("This forecast has run out");
 		await capture("expired");
@@ -146,6 +146,8 @@ export const scenarios = {
 		await setOnline(false);
 		await waitForText("No forecast saved yet");
 		await capture("offline-empty");
+		await openTab("Home");
+		await capture("home-card-offline-empty");
 	},
 
 	async location({ page, admin, open, openTab, waitForText, capture }) {
@@ -184,7 +186,7 @@ export const scenarios = {
 			Math.abs(startsAt - stormMs) < 2 * HOUR_MS
 				? { weatherCode: 63, rainChancePercent: 100, rainIn: 0.2, windMph: 10.2 }
 				: {};
-		await routeForecasts(page, fields, { fetchedAt: stormMs, getOverrides });
+		await routeForecasts(page, fields, { nowMs: stormMs, getOverrides });
 		await open(account, getClockOptions(stormMs));
 		await openTab("Weather");
 		await waitForText("Next 48 hours");
@@ -201,7 +203,7 @@ export const scenarios = {
 			startsAt > nightMs + 2 * HOUR_MS && startsAt < nightMs + 14 * HOUR_MS
 				? { temperatureF: null, windMph: null, rainChancePercent: null, weatherCode: null }
 				: {};
-		await routeForecasts(page, fields, { fetchedAt: nightMs, getOverrides });
+		await routeForecasts(page, fields, { nowMs: nightMs, getOverrides });
 		await open(account, getClockOptions(nightMs));
 		await openTab("Weather");
 		await press(/^Wed, /);
