@@ -1,4 +1,3 @@
-import { useEffect, useRef } from "react";
 import { useSelector } from "react-redux";
 import { StepProgress } from "../../components/calibration/StepProgress";
 import { DrillStep } from "../../components/calibration/steps/DrillStep";
@@ -18,7 +17,6 @@ import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import {
 	selectDefaultDrill,
 	selectListedDrill,
@@ -48,13 +46,6 @@ export function CalibrationWizardScreen({ navigation, route }) {
 	useDiscardGuard(wizard.hasUnsavedInputs);
 	useBackHandler(wizard.goToPreviousStep, !isFirstStep);
 
-	// The result's only text input is in its last card, which the keyboard would cover.
-	const pageRef = useRef(null);
-	const isKeyboardVisible = useIsKeyboardVisible();
-	useEffect(() => {
-		if (isKeyboardVisible) pageRef.current?.scrollToEnd();
-	}, [isKeyboardVisible]);
-
 	const openHistory = () => navigation.popTo("DrillDetail", { drillId: drill.id });
 	const footer = isResultStep ? (
 		<ResultFooter wizard={wizard} onDone={openHistory} />
@@ -74,7 +65,7 @@ export function CalibrationWizardScreen({ navigation, route }) {
 				)}
 			</ScreenHeader>
 			<StepProgress stepNumber={stepIndex + 1} stepCount={STEP_NAMES.length} />
-			<ScrollPage key={stepName} ref={isResultStep ? pageRef : null}>
+			<ScrollPage key={stepName}>
 				<Content wizard={wizard} />
 			</ScrollPage>
 		</Screen>

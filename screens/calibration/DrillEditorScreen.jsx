@@ -17,9 +17,8 @@ import { FormCard } from "../../components/ui/FormCard";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFinishForm } from "../../hooks/useFinishForm";
 import { selectUnits } from "../../store/account/accountSelectors";
 import { selectListedDrill } from "../../store/calibration/calibrationSelectors";
 import { saveDrill, updateDrill } from "../../store/calibration/calibrationThunks";
@@ -27,9 +26,8 @@ import { getInvalidFormMessage } from "../../utils/formMessages";
 import { getFocusNextProps } from "../../utils/inputProps";
 
 /** Edits the drill `route.params.drillId`, or adds one without it. */
-export function DrillEditorScreen({ navigation, route }) {
+export function DrillEditorScreen({ route }) {
 	const dispatch = useDispatch();
-	const showToast = useToast();
 	// Snapshots, so that a change from another phone does not alter the meaning of typed text.
 	const [units] = useState(useSelector(selectUnits));
 	const [drill] = useState(useSelector((state) => selectListedDrill(state, route.params?.drillId)));
@@ -39,14 +37,12 @@ export function DrillEditorScreen({ navigation, route }) {
 		resolver: valibotResolver(createDrillSchema(drill, units)),
 	});
 	const { control } = form;
-	const allowLeaving = useDiscardGuard(form.formState.isDirty);
+	const finishForm = useFinishForm(form.formState.isDirty);
 
 	const save = useAction(
 		form.handleSubmit(async (values) => {
 			await dispatch(drill ? updateDrill(drill, values) : saveDrill(values));
-			showToast("Drill saved");
-			allowLeaving();
-			navigation.goBack();
+			finishForm("Drill saved");
 		}),
 	);
 

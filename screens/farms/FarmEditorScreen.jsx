@@ -10,9 +10,8 @@ import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
 import { TextField } from "../../components/ui/TextField";
-import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFinishForm } from "../../hooks/useFinishForm";
 import { addFarm, renameFarm } from "../../store/farms/farmThunks";
 import { selectRecord } from "../../store/records/recordsSelectors";
 import { openTab } from "../../utils/navigation";
@@ -24,28 +23,23 @@ import { openTab } from "../../utils/navigation";
 export function FarmEditorScreen({ navigation, route }) {
 	const { farmId, shouldReturn = false } = route.params ?? {};
 	const dispatch = useDispatch();
-	const showToast = useToast();
 	const farm = useSelector((state) => selectRecord(state, "farms", farmId));
 	const { control, handleSubmit, formState } = useForm({
 		mode: "onTouched",
 		defaultValues: { name: farm?.name ?? "" },
 		resolver: valibotResolver(farmDetailsSchema),
 	});
-	const allowLeaving = useDiscardGuard(formState.isDirty);
+	const finishForm = useFinishForm(formState.isDirty);
 
 	async function saveNewFarm({ name }) {
 		const newFarmId = await dispatch(addFarm(name));
-		showToast(`${name} added`);
-		allowLeaving();
-		if (shouldReturn) navigation.goBack();
-		else openTab(navigation, "Farms", "FarmDetail", { farmId: newFarmId });
+		finishForm(`${name} added`);
+		if (!shouldReturn) openTab(navigation, "Farms", "FarmDetail", { farmId: newFarmId });
 	}
 
 	async function saveName({ name }) {
 		if (name !== farm.name) await dispatch(renameFarm(farmId, name));
-		showToast(`${name} saved`);
-		allowLeaving();
-		navigation.goBack();
+		finishForm(`${name} saved`);
 	}
 
 	const save = useAction(() => handleSubmit(farmId ? saveName : saveNewFarm)());

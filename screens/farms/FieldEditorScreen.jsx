@@ -20,9 +20,8 @@ import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
 import { SelectField } from "../../components/ui/SelectField";
 import { TextField } from "../../components/ui/TextField";
-import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFinishForm } from "../../hooks/useFinishForm";
 import { selectUnits } from "../../store/account/accountSelectors";
 import { selectFarms } from "../../store/farms/farmSelectors";
 import { addField, updateField } from "../../store/farms/farmThunks";
@@ -47,7 +46,6 @@ export function FieldEditorScreen({ navigation, route }) {
 	const { fieldId, farmId, drawnBoundary } = route.params;
 	const dispatch = useDispatch();
 	const confirm = useConfirm();
-	const showToast = useToast();
 	const farms = useSelector(selectFarms);
 	const storedField = useSelector((state) => selectRecord(state, "fields", fieldId));
 	const storedUnits = useSelector(selectUnits);
@@ -60,7 +58,7 @@ export function FieldEditorScreen({ navigation, route }) {
 		units,
 		drawnBoundary,
 	});
-	const allowLeaving = useDiscardGuard(form.formState.isDirty);
+	const finishForm = useFinishForm(form.formState.isDirty);
 
 	async function saveField(values) {
 		const changes = getFieldChanges(field, values);
@@ -68,9 +66,7 @@ export function FieldEditorScreen({ navigation, route }) {
 		if (mismatch && !(await confirm(getMismatchDialog(mismatch, units)))) return;
 
 		await dispatch(field ? updateField(field.id, changes) : addField(changes));
-		showToast(`${values.name} saved`);
-		allowLeaving();
-		navigation.goBack();
+		finishForm(`${values.name} saved`);
 	}
 
 	const save = useAction(() => form.handleSubmit(saveField)());
