@@ -58,7 +58,7 @@ export function GrowerPickerSheet({ title, subtitle, selectedIds, isMultiple, on
 			)}
 			ListEmptyComponent={source.hasCopy ? noMatch : <SourcePlaceholder source={source} />}
 			ListFooterComponent={<LoadMoreButton source={source} />}
-			onEndReached={source.loadMore}
+			onEndReached={source.onEndReached}
 			onClose={onClose}
 		/>
 	);

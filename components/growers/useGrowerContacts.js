@@ -6,7 +6,8 @@ import { selectIsOnline } from "../../store/sync/syncSlice";
 
 /**
  * Loads the contact details of `growerIds`, each once. In `contacts`, a Map by id, a grower is
- * absent until loaded, and null when the account no longer exists.
+ * absent until loaded, and null when the account no longer exists. `isLoading` is false while
+ * offline and after a failure.
  */
 export function useGrowerContacts(growerIds) {
 	const dispatch = useDispatch();
@@ -20,9 +21,10 @@ export function useGrowerContacts(growerIds) {
 		.slice(0, MAX_GROWER_CONTACTS)
 		.join();
 	const hasFailed = failedKey === requestKey;
+	const isLoading = requestKey !== "" && !hasFailed && isOnline;
 
 	useEffect(() => {
-		if (!requestKey || hasFailed || !isOnline) return;
+		if (!isLoading) return;
 		const requestedIds = requestKey.split(",");
 		dispatch(fetchGrowerContacts(requestedIds)).then(
 			(result) => {
@@ -32,7 +34,7 @@ export function useGrowerContacts(growerIds) {
 			},
 			() => setFailedKey(requestKey),
 		);
-	}, [dispatch, hasFailed, isOnline, requestKey]);
+	}, [dispatch, isLoading, requestKey]);
 
-	return { contacts, hasFailed, retry: () => setFailedKey(null) };
+	return { contacts, isLoading, hasFailed, retry: () => setFailedKey(null) };
 }

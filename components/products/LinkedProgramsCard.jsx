@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { spacing } from "../../constants/tokens";
 import { useCollections } from "../../hooks/useCollections";
-import { useNow } from "../../hooks/useNow";
+import { useServerNow } from "../../hooks/useServerNow";
 import { selectLinkedPrograms } from "../../store/products/productSelectors";
 import { formatShortDate } from "../../utils/dateFormat";
 import { describeReward } from "../rebates/rebateText";
@@ -20,7 +20,7 @@ export function LinkedProgramsCard({ productId }) {
 	const navigation = useNavigation();
 	const source = useCollections(["rebatePrograms"]);
 	const programs = useSelector((state) => selectLinkedPrograms(state, productId));
-	const today = getRebateDate(useNow());
+	const today = getRebateDate(useServerNow());
 
 	const header = (
 		<>

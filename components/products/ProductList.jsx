@@ -1,13 +1,11 @@
 import { normalizeSearchText, PRODUCT_CATEGORIES } from "@levee/domain";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { spacing } from "../../constants/tokens";
 import { formatCount } from "../../utils/numberFormat";
-import { CardHeader } from "../ui/CardHeader";
 import { ChipRow } from "../ui/ChipRow";
 import { EmptyState } from "../ui/EmptyState";
 import { ListPage } from "../ui/ListPage";
 import { SearchBar } from "../ui/SearchBar";
+import { SectionHeading } from "../ui/SectionHeading";
 import { ProductCard } from "./ProductCard";
 import { RecommendedRow } from "./RecommendedRow";
 
@@ -49,10 +47,9 @@ export function ProductList({ products, recommendedProducts = [], empty, onOpen,
 				<RecommendedRow products={recommendedMatches} onOpen={onOpen} />
 			) : null}
 			{matches.length > 0 ? (
-				<CardHeader
+				<SectionHeading
 					title={filters.category ?? "All products"}
 					caption={formatCount(matches.length, "product")}
-					style={styles.listHeader}
 				/>
 			) : null}
 		</>
@@ -77,7 +74,3 @@ export function ProductList({ products, recommendedProducts = [], empty, onOpen,
 		/>
 	);
 }
-
-const styles = StyleSheet.create({
-	listHeader: { marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
-});

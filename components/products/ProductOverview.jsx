@@ -4,15 +4,14 @@ import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { CardHeader } from "../ui/CardHeader";
-import { GradientFill } from "../ui/GradientFill";
+import { GradientCard } from "../ui/GradientCard";
 import { CategoryTile } from "./CategoryTile";
 
 /** The name, description and rates of `product`. */
 export function ProductOverview({ product, isRecommended }) {
 	return (
 		<>
-			<View style={styles.hero}>
-				<GradientFill />
+			<GradientCard style={styles.hero}>
 				<View style={styles.heroTop}>
 					<CategoryTile category={product.category} size={56} />
 					{isRecommended ? (
@@ -28,7 +27,7 @@ export function ProductOverview({ product, isRecommended }) {
 				<AppText color={colors.onDarkSecondary}>
 					{`${product.category} · priced per ${product.unit}`}
 				</AppText>
-			</View>
+			</GradientCard>
 			{product.description ? (
 				<Card style={styles.card}>
 					<CardHeader title="About" />
@@ -51,7 +50,7 @@ export function ProductOverview({ product, isRecommended }) {
 }
 
 const styles = StyleSheet.create({
-	hero: { gap: 2, padding: spacing.lg, borderRadius: radii.card, overflow: "hidden" },
+	hero: { gap: 2 },
 	heroTop: {
 		flexDirection: "row",
 		alignItems: "flex-start",

@@ -38,14 +38,14 @@ export function RecommendationsCard({ form }) {
 	return (
 		<FormCard title="Recommended to" caption={source.hasCopy ? countText : undefined}>
 			<CardStatus source={source} subject="recommendations" />
-			{source.isLoading ? <GrowerRow /> : null}
+			{source.isLoading ? <GrowerSkeleton /> : null}
 			{source.hasCopy && growerIds.length === 0 ? (
 				<AppText variant="secondary">
 					The growers you choose see this product under “Recommended for you”.
 				</AppText>
 			) : null}
 			{listedIds.map((id) => (
-				<GrowerRow key={id} grower={growerContacts.contacts.get(id)} onRemove={toggleGrower} />
+				<GrowerRow key={id} growerId={id} growerContacts={growerContacts} onRemove={toggleGrower} />
 			))}
 			{unlistedCount > 0 ? (
 				<AppText variant="secondary">{`And ${formatCount(unlistedCount, "more grower")}`}</AppText>
@@ -74,24 +74,35 @@ export function RecommendationsCard({ form }) {
 	);
 }
 
-/** `grower` is undefined while it loads, and null for a deleted account. */
-function GrowerRow({ grower, onRemove }) {
-	if (grower === null) return <AppText variant="secondary">A deleted account</AppText>;
-	if (grower === undefined) {
-		return (
-			<SkeletonGroup>
-				<SkeletonRow />
-			</SkeletonGroup>
-		);
-	}
+function GrowerSkeleton() {
+	return (
+		<SkeletonGroup>
+			<SkeletonRow />
+		</SkeletonGroup>
+	);
+}
+
+/** `growerContacts` is the result of useGrowerContacts. */
+function GrowerRow({ growerId, growerContacts: { contacts, isLoading }, onRemove }) {
+	const isLoaded = contacts.has(growerId);
+	if (!isLoaded && isLoading) return <GrowerSkeleton />;
+
+	const grower = contacts.get(growerId);
+	const fallbackName = isLoaded ? "Deleted account" : "Grower not loaded";
 	return (
 		<View style={styles.row}>
-			<GrowerIdentity grower={grower} />
+			{grower ? (
+				<GrowerIdentity grower={grower} />
+			) : (
+				<AppText variant="secondary" style={styles.fallbackName}>
+					{fallbackName}
+				</AppText>
+			)}
 			<IconButton
 				icon="close"
-				label={`Remove ${grower.businessName}`}
+				label={`Remove ${grower?.businessName ?? fallbackName}`}
 				variant="plain"
-				onPress={() => onRemove(grower)}
+				onPress={() => onRemove({ id: growerId })}
 			/>
 		</View>
 	);
@@ -99,4 +110,5 @@ function GrowerRow({ grower, onRemove }) {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", marginRight: -spacing.sm },
+	fallbackName: { flex: 1 },
 });

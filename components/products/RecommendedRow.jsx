@@ -1,20 +1,18 @@
 import { FlatList, StyleSheet, View } from "react-native";
-import { colors, radii, spacing } from "../../constants/tokens";
+import { colors, spacing } from "../../constants/tokens";
 import { AppText } from "../ui/AppText";
-import { CardHeader } from "../ui/CardHeader";
-import { GradientFill } from "../ui/GradientFill";
-import { Touchable } from "../ui/Touchable";
+import { GradientCard } from "../ui/GradientCard";
+import { SectionHeading } from "../ui/SectionHeading";
 import { CategoryTile } from "./CategoryTile";
 
 /** Scrolls out to the screen's edges, so its parent must have the page gutter as padding. */
 export function RecommendedRow({ products, onOpen }) {
 	const renderProduct = ({ item: product }) => (
-		<Touchable
+		<GradientCard
 			aria-label={`Recommended: ${product.name}`}
 			onPress={() => onOpen(product.id)}
 			style={styles.tile}
 		>
-			<GradientFill />
 			<CategoryTile category={product.category} />
 			<View style={styles.texts}>
 				<AppText variant="overline" color={colors.accent}>
@@ -24,12 +22,12 @@ export function RecommendedRow({ products, onOpen }) {
 					{product.name}
 				</AppText>
 			</View>
-		</Touchable>
+		</GradientCard>
 	);
 
 	return (
 		<View style={styles.section}>
-			<CardHeader title="Recommended for you" style={styles.header} />
+			<SectionHeading title="Recommended for you" />
 			<FlatList
 				horizontal
 				data={products}
@@ -45,16 +43,9 @@ export function RecommendedRow({ products, onOpen }) {
 
 const styles = StyleSheet.create({
 	section: { gap: spacing.sm },
-	header: { paddingHorizontal: spacing.xs },
 	list: { marginHorizontal: -spacing.lg },
 	tiles: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-	tile: {
-		flexGrow: 1,
-		width: 156,
-		gap: spacing.md,
-		padding: 14,
-		borderRadius: radii.card,
-		overflow: "hidden",
-	},
+	// A horizontal list would clip the card's shadow.
+	tile: { flexGrow: 1, width: 156, gap: spacing.md, padding: 14, boxShadow: "none" },
 	texts: { gap: 2 },
 });

@@ -1,11 +1,11 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radii, spacing } from "../../constants/tokens";
+import { colors, spacing } from "../../constants/tokens";
 import { formatShortDate } from "../../utils/dateFormat";
 import { formatCount, formatMoney } from "../../utils/numberFormat";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
-import { GradientFill } from "../ui/GradientFill";
+import { GradientCard } from "../ui/GradientCard";
 
 function describeUnpaidInvoices({ unpaidCount, nextDueDate }, today) {
 	if (unpaidCount === 0) return "No unpaid invoices";
@@ -17,8 +17,7 @@ function describeUnpaidInvoices({ unpaidCount, nextDueDate }, today) {
 export const BalanceCard = memo(function BalanceCard({ summary, today }) {
 	const { balance, unpaidCount, overdueBalance } = summary;
 	return (
-		<View accessible style={styles.card}>
-			<GradientFill />
+		<GradientCard accessible style={styles.card}>
 			<View style={styles.topRow}>
 				<AppText variant="overline" color={colors.onDarkSecondary}>
 					{balance < 0 ? "Credit balance" : "Balance due"}
@@ -34,12 +33,12 @@ export const BalanceCard = memo(function BalanceCard({ summary, today }) {
 			<AppText variant="secondary" color={colors.onDarkSecondary}>
 				{describeUnpaidInvoices(summary, today)}
 			</AppText>
-		</View>
+		</GradientCard>
 	);
 });
 
 const styles = StyleSheet.create({
-	card: { gap: 2, padding: spacing.lg, borderRadius: radii.card, overflow: "hidden" },
+	card: { gap: 2 },
 	topRow: {
 		flexDirection: "row",
 		flexWrap: "wrap",

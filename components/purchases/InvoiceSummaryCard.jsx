@@ -1,14 +1,19 @@
 import { StyleSheet, View } from "react-native";
-import { colors, radii, spacing } from "../../constants/tokens";
+import { spacing } from "../../constants/tokens";
 import { formatCalendarDate } from "../../utils/dateFormat";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
-import { EqualRow } from "../ui/EqualRow";
+import { DetailTiles } from "../ui/DetailTiles";
 import { describePaymentState } from "./invoiceFormat";
 import { InvoiceStatusBadge } from "./InvoiceStatusBadge";
 import { InvoiceTotal } from "./InvoiceTotal";
 
 export function InvoiceSummaryCard({ invoice, today }) {
+	const tiles = [
+		{ label: "Issued", value: formatCalendarDate(invoice.issueDate) },
+		{ label: "Due", value: formatCalendarDate(invoice.dueDate) },
+		{ label: "Billed to", value: invoice.billedName },
+	];
 	return (
 		<Card style={styles.card}>
 			<View style={styles.figure}>
@@ -21,21 +26,8 @@ export function InvoiceSummaryCard({ invoice, today }) {
 				<InvoiceTotal invoice={invoice} variant="figure" numberOfLines={1} adjustsFontSizeToFit />
 				<AppText variant="secondary">{describePaymentState(invoice, today)}</AppText>
 			</View>
-			<EqualRow>
-				<Fact label="Issued" value={formatCalendarDate(invoice.issueDate)} />
-				<Fact label="Due" value={formatCalendarDate(invoice.dueDate)} />
-			</EqualRow>
-			<Fact label="Billed to" value={invoice.billedName} />
+			<DetailTiles tiles={tiles} />
 		</Card>
-	);
-}
-
-function Fact({ label, value }) {
-	return (
-		<View accessible style={styles.fact}>
-			<AppText variant="secondary">{label}</AppText>
-			<AppText variant="strong">{value}</AppText>
-		</View>
 	);
 }
 
@@ -44,12 +36,4 @@ const styles = StyleSheet.create({
 	figure: { marginBottom: spacing.xs },
 	statusRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 	number: { flex: 1 },
-	fact: {
-		flexGrow: 1,
-		gap: 1,
-		paddingHorizontal: spacing.md,
-		paddingVertical: 10,
-		borderRadius: radii.tile,
-		backgroundColor: colors.inset,
-	},
 });

@@ -2,12 +2,12 @@ import { countCalendarDays, getInvoiceStatus, MAX_LINE_DECIMALS } from "@levee/d
 import { formatShortDate } from "../../utils/dateFormat";
 import { formatCount, formatMoney } from "../../utils/numberFormat";
 
-/** The label, tone and icon of each status that getInvoiceStatus returns. */
+/** The label and tone of each status that getInvoiceStatus returns. */
 export const INVOICE_STATUSES = {
-	open: { label: "Open", tone: "info", icon: "receipt-text-outline" },
-	overdue: { label: "Overdue", tone: "poor", icon: "clock-alert-outline" },
-	paid: { label: "Paid", tone: "good", icon: "check-circle-outline" },
-	void: { label: "Void", tone: "unknown", icon: "cancel" },
+	open: { label: "Open", tone: "info" },
+	overdue: { label: "Overdue", tone: "poor" },
+	paid: { label: "Paid", tone: "good" },
+	void: { label: "Void", tone: "unknown" },
 };
 
 /** Returns the date that matters in a list: the due date until the invoice is paid or void. */

@@ -10,9 +10,8 @@ import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFinishForm } from "../../hooks/useFinishForm";
 import { useServices } from "../../hooks/useServices";
 import { saveProduct } from "../../store/products/productThunks";
 import { selectRecord } from "../../store/records/recordsSelectors";
@@ -37,9 +36,8 @@ function getFormValues(product, createId) {
 }
 
 /** Edits the product `productId`, or adds one when the route has no params. */
-export function StaffProductEditorScreen({ navigation, route }) {
+export function StaffProductEditorScreen({ route }) {
 	const dispatch = useDispatch();
-	const showToast = useToast();
 	const { createId } = useServices();
 	const product = useSelector((state) => selectRecord(state, "products", route.params?.productId));
 	const [defaultValues] = useState(() => getFormValues(product, createId));
@@ -48,14 +46,12 @@ export function StaffProductEditorScreen({ navigation, route }) {
 		mode: "onTouched",
 		resolver: valibotResolver(saveProductSchema),
 	});
-	const allowLeaving = useDiscardGuard(form.formState.isDirty);
+	const finishForm = useFinishForm(form.formState.isDirty);
 
 	const saving = useAction(
 		form.handleSubmit(async (values) => {
 			await dispatch(saveProduct(values));
-			showToast(`${values.name} saved`);
-			allowLeaving();
-			navigation.goBack();
+			finishForm(`${values.name} saved`);
 		}),
 		ERROR_MESSAGES,
 	);

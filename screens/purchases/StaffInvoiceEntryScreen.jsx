@@ -14,9 +14,8 @@ import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { Screen } from "../../components/ui/Screen";
 import { ScreenHeader } from "../../components/ui/ScreenHeader";
 import { ScrollPage } from "../../components/ui/ScrollPage";
-import { useToast } from "../../components/ui/ToastProvider";
 import { useAction } from "../../hooks/useAction";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFinishForm } from "../../hooks/useFinishForm";
 import { useToday } from "../../hooks/useNow";
 import { useServices } from "../../hooks/useServices";
 import { createInvoice } from "../../store/purchases/purchaseThunks";
@@ -32,9 +31,8 @@ const ERROR_MESSAGES = {
 		"Your earlier try went through, without these changes. Find that invoice in the list, and void it if it is wrong.",
 };
 
-export function StaffInvoiceEntryScreen({ navigation }) {
+export function StaffInvoiceEntryScreen() {
 	const dispatch = useDispatch();
-	const showToast = useToast();
 	const { createId } = useServices();
 	const today = useToday();
 	const [defaultValues] = useState(() => createInvoiceValues(createId(), today));
@@ -45,7 +43,7 @@ export function StaffInvoiceEntryScreen({ navigation }) {
 		criteriaMode: "all",
 		resolver: valibotResolver(invoiceFormSchema),
 	});
-	const allowLeaving = useDiscardGuard(form.formState.isDirty);
+	const finishForm = useFinishForm(form.formState.isDirty);
 
 	async function saveInvoice(invoice) {
 		try {
@@ -56,9 +54,7 @@ export function StaffInvoiceEntryScreen({ navigation }) {
 			form.setError(inputError.name, { message: inputError.message }, { shouldFocus: true });
 			return;
 		}
-		showToast(`Invoice ${invoice.number} saved`);
-		allowLeaving();
-		navigation.goBack();
+		finishForm(`Invoice ${invoice.number} saved`);
 	}
 	const saving = useAction(form.handleSubmit(saveInvoice), ERROR_MESSAGES);
 

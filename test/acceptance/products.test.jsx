@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildProduct, buildRecommendation } from "../../dev/fixtures/purchaseFixtures";
 import { buildProgram } from "../../dev/fixtures/rebateFixtures";
 import { admin } from "../support/admin";
-import { createUniqueWord, pickGrower } from "../support/purchaseActions";
+import { createFirstListedGrower, createUniqueWord, pickGrower } from "../support/purchaseActions";
 import { launchSignedIn } from "../support/testPhone";
 import { openDrawerItem, press, typeInto } from "../support/userActions";
 
@@ -13,7 +13,7 @@ let herbicide;
 
 beforeEach(async () => {
 	word = createUniqueWord();
-	grower = await admin.createAccount({ businessName: `${word} Farms` });
+	grower = await createFirstListedGrower();
 	herbicide = buildProduct({ name: `${word} Herbicide` });
 	await admin.writeRecords("products", [
 		herbicide,
@@ -112,7 +112,7 @@ describe("a staff member", () => {
 			expect(screen.getByRole("button", { name: "Choose growers" })).toBeEnabled(),
 		);
 		await press("Choose growers");
-		await pickGrower(grower, "checkbox");
+		await pickGrower(grower);
 		await press("Close sheet");
 		await saveProduct();
 		await staffPhone.quit();
@@ -132,6 +132,27 @@ describe("a staff member", () => {
 		await saveProduct();
 
 		expect(await admin.getRecord("recommendations", grower.uid)).toMatchObject({ productIds: [] });
+	});
+
+	test("removes the recommendation of a deleted account", async () => {
+		await admin.writeRecords("recommendations", [buildRecommendation(word, [herbicide.id])]);
+		await openCatalog();
+		await press(new RegExp(herbicide.name));
+
+		await press("Remove Deleted account");
+
+		expect(screen.getByText("0 growers")).toBeOnTheScreen();
+	});
+
+	test("sees no skeleton for a recommended grower whose details failed to load", async () => {
+		await recommendHerbicide();
+		const phone = await openCatalog();
+		phone.interceptRequest = (url) =>
+			url.endsWith("/getGrowerContacts") ? Promise.reject(new TypeError("no signal")) : null;
+
+		await press(new RegExp(herbicide.name));
+
+		expect(await screen.findByText("Grower not loaded")).toBeOnTheScreen();
 	});
 
 	test("sees a product as inactive in the list after hiding it", async () => {

@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { SIGNED_NUMBER_KEYBOARD } from "../../../constants/keyboards";
 import { sizes, spacing } from "../../../constants/tokens";
+import { getFocusNextProps } from "../../../utils/inputProps";
 import { formatMoney } from "../../../utils/numberFormat";
 import { AppText } from "../../ui/AppText";
 import { Badge } from "../../ui/Badge";
@@ -32,8 +33,7 @@ export const InvoiceLineFields = memo(function InvoiceLineFields({
 			"aria-label": `${label}, line ${lineNumber}`,
 		};
 		if (!nextKey) return fieldProps;
-		const onSubmitEditing = () => setFocus(`lines.${index}.${nextKey}`);
-		return { ...fieldProps, returnKeyType: "next", submitBehavior: "submit", onSubmitEditing };
+		return { ...fieldProps, ...getFocusNextProps({ setFocus }, `lines.${index}.${nextKey}`) };
 	}
 
 	return (

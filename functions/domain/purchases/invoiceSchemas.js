@@ -1,5 +1,5 @@
-import Big from "big.js";
 import * as v from "valibot";
+import { createDecimalLimit } from "../common/decimalLimit.js";
 import { calendarDateSchema, createRequiredTextSchema, idSchema } from "../common/schemas.js";
 import { billingUnitSchema } from "./productSchemas.js";
 
@@ -17,10 +17,7 @@ function createLineNumberSchema(min, max, rangeMessage) {
 	return v.pipe(
 		v.number(),
 		v.check((value) => value >= min && value <= max, rangeMessage),
-		v.check(
-			(value) => Number.isFinite(value) && new Big(value).round(MAX_LINE_DECIMALS).eq(value),
-			`Use ${MAX_LINE_DECIMALS} decimals or fewer.`,
-		),
+		createDecimalLimit(MAX_LINE_DECIMALS),
 	);
 }
 
