@@ -17,7 +17,7 @@ export function DrillNameField(fieldProps) {
 		<TextField
 			name="name"
 			label="Drill name"
-			placeholder="Such as 15 ft box drill"
+			placeholder="Such as Box drill"
 			autoComplete="off"
 			{...fieldProps}
 		/>

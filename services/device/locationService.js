@@ -5,8 +5,8 @@ const POSITION_TIMEOUT_MS = 15_000;
 
 export const locationService = {
 	/**
-	 * Resolves to `{ lat, lon }`. Rejects with the code "location-denied" or "location-unavailable".
-	 * With `shouldPrompt` false, it uses only a permission that is already granted.
+	 * Resolves to `{ lat, lon, accuracyMeters }`. Rejects with the code "location-denied" or
+	 * "location-unavailable". With `shouldPrompt` false, it uses only a permission already granted.
 	 */
 	async getPosition({ shouldPrompt = true } = {}) {
 		const permission = shouldPrompt
@@ -20,7 +20,7 @@ export const locationService = {
 				() => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
 				POSITION_TIMEOUT_MS,
 			);
-			return { lat: coords.latitude, lon: coords.longitude };
+			return { lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy };
 		} catch (error) {
 			throw new ServiceError("location-unavailable", `no position fix: ${error.message}`);
 		}

@@ -76,6 +76,16 @@ test("denied location permission links to the system settings", async () => {
 	expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
+test("an approximate position is refused, with the setting to change", async () => {
+	const position = { lat: 34.5, lon: -91.55, accuracyMeters: 2000 };
+	await launchOnFarms({ phoneOptions: { settings: { position } } });
+
+	await fillNewField();
+	await press("Use my location");
+
+	expect(await screen.findByText(/Turn on precise location/)).toBeOnTheScreen();
+});
+
 test("a field saves with no location after the phone finds no position", async () => {
 	const { account } = await launchOnFarms({
 		phoneOptions: { settings: { locationErrorCode: "location-unavailable" } },
