@@ -11,7 +11,7 @@ function sortByName(drills) {
 }
 
 /** Returns the drills that are not deleted, by name. */
-export const selectDrills = createSelector([(state) => selectRecords(state, "drills")], sortByName);
+const selectDrills = createSelector([(state) => selectRecords(state, "drills")], sortByName);
 
 const selectRunsByDrillId = createSelector(
 	[(state) => selectRecords(state, "calibrationRuns")],
