@@ -74,6 +74,8 @@ module.exports = {
 	testTimeout: 120_000,
 	// A request that a test leaves hanging on purpose still holds its timeout.
 	forceExit: true,
+	// Each rendered app leaves modules behind in its worker.
+	workerIdleMemoryLimit: "2GB",
 	// One core is left for the emulators.
 	maxWorkers: Math.max(2, availableParallelism() - 1),
 };

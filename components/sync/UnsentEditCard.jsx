@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 import { spacing } from "../../constants/tokens";
 import { useAction } from "../../hooks/useAction";
@@ -10,7 +10,6 @@ import { useConfirm } from "../ui/ConfirmProvider";
 import { EqualRow } from "../ui/EqualRow";
 import { ErrorBanner } from "../ui/ErrorBanner";
 import { IconTile } from "../ui/IconTile";
-import { ListRow } from "../ui/ListRow";
 import { SyncMarker } from "./SyncMarker";
 
 const RECORD_KINDS = {
@@ -40,13 +39,14 @@ export function UnsentEditCard({ collectionName, record }) {
 
 	return (
 		<Card style={styles.card}>
-			<ListRow
-				leading={<IconTile icon={kind.icon} />}
-				title={name}
-				subtitle={`${kind.label} ${record.deletedAt ? "deleted" : "saved"}`}
-				trailing={<SyncMarker syncStatus={record.syncStatus} />}
-				style={styles.row}
-			/>
+			<View style={styles.row}>
+				<IconTile icon={kind.icon} />
+				<View style={styles.texts}>
+					<AppText variant="heading">{name}</AppText>
+					<AppText variant="secondary">{`${kind.label} ${record.deletedAt ? "deleted" : "saved"}`}</AppText>
+					<SyncMarker syncStatus={record.syncStatus} />
+				</View>
+			</View>
 			{record.syncStatus === "rejected" ? (
 				<>
 					<AppText variant="secondary">
@@ -65,5 +65,6 @@ export function UnsentEditCard({ collectionName, record }) {
 
 const styles = StyleSheet.create({
 	card: { gap: spacing.md },
-	row: { minHeight: 0, paddingVertical: 0 },
+	row: { flexDirection: "row", gap: spacing.md },
+	texts: { flex: 1 },
 });
