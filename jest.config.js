@@ -25,6 +25,8 @@ const transformIgnorePatterns = [
 	"/node_modules/@react-native/babel-preset/",
 ];
 
+const IDLE_SOCKET_SETUP = "<rootDir>/test/support/idleSocketSetup.js";
+
 /** Renders React Native as `platform`, with the real Firebase SDK. */
 function createPhoneProject(platform, testMatch) {
 	const { watchPlugins, snapshotResolver, ...preset } = require(
@@ -39,7 +41,7 @@ function createPhoneProject(platform, testMatch) {
 		transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
 		transformIgnorePatterns,
 		setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
-		setupFilesAfterEnv: ["<rootDir>/test/support/phoneSetup.js"],
+		setupFilesAfterEnv: ["<rootDir>/test/support/phoneSetup.js", IDLE_SOCKET_SETUP],
 	};
 }
 
@@ -61,6 +63,7 @@ function createNodeProject(testMatch) {
 			"/node_modules/(?!.*node_modules/)(?!d3-|p-limit|yocto-queue|expo/virtual)",
 		],
 		setupFiles: ["<rootDir>/test/support/nodeSetup.js"],
+		setupFilesAfterEnv: [IDLE_SOCKET_SETUP],
 	};
 }
 

@@ -13,9 +13,11 @@ import { pullCollection } from "./pull";
 import { measureServerClock } from "./serverClock";
 import { pushFailed, pushStarted, pushSucceeded, selectIsOnline } from "./syncSlice";
 
-const MAX_BATCH_RECORD_COUNT = 100;
-// Keeps a batch of large boundaries within the request timeout on a weak signal.
-const MAX_BATCH_JSON_LENGTH = 100_000;
+// The server checks the rules of a batch one write at a time, so several small batches are faster
+// than one large one. Together they stay small enough to cross a weak signal within the timeout.
+const CONCURRENT_BATCH_COUNT = 5;
+const MAX_BATCH_RECORD_COUNT = 20;
+const MAX_BATCH_JSON_LENGTH = 20_000;
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
@@ -86,6 +88,19 @@ function pushBatch(collectionName, candidates) {
 	};
 }
 
+function pushBatches(collectionName, batches) {
+	return async (dispatch) => {
+		for (let index = 0; index < batches.length; index += CONCURRENT_BATCH_COUNT) {
+			const pushes = batches
+				.slice(index, index + CONCURRENT_BATCH_COUNT)
+				.map((batch) => dispatch(pushBatch(collectionName, batch)));
+			// A failure ends the run, but only once no batch is in flight.
+			await Promise.allSettled(pushes);
+			await Promise.all(pushes);
+		}
+	};
+}
+
 function pushCollection(collectionName, editsBeforeMeasurement, serverClock) {
 	return async (dispatch, getState) => {
 		// An edit made after the measurement is later than `serverTime`, and waits for the next run.
@@ -97,9 +112,8 @@ function pushCollection(collectionName, editsBeforeMeasurement, serverClock) {
 			),
 		);
 		const entries = Object.values(selectEntries(getState(), collectionName));
-		for (const batch of splitIntoBatches(entries.filter(isReadyToPush).map(getPushedRecord))) {
-			await dispatch(pushBatch(collectionName, batch));
-		}
+		const batches = splitIntoBatches(entries.filter(isReadyToPush).map(getPushedRecord));
+		await dispatch(pushBatches(collectionName, batches));
 	};
 }
 
