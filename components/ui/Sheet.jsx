@@ -19,8 +19,15 @@ import { IconButton } from "./IconButton";
 
 const LIST_SNAP_POINTS = ["85%"];
 
-function Backdrop(backdropProps) {
-	return <BottomSheetBackdrop {...backdropProps} appearsOnIndex={0} disappearsOnIndex={-1} />;
+function Backdrop({ style, ...backdropProps }) {
+	return (
+		<BottomSheetBackdrop
+			{...backdropProps}
+			style={[style, styles.backdrop]}
+			appearsOnIndex={0}
+			disappearsOnIndex={-1}
+		/>
+	);
 }
 
 // Keeps VoiceOver from reaching the screen behind the sheet.
@@ -131,6 +138,7 @@ export function ListSheet({ title, subtitle, header, onClose, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
+	backdrop: { backgroundColor: colors.navy },
 	container: { pointerEvents: "box-none" },
 	background: { borderRadius: radii.sheet, backgroundColor: colors.sheet },
 	handle: { width: 42, height: 5, backgroundColor: colors.border },
